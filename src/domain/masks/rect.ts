@@ -1,0 +1,47 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A box in fractions (0–1) of an image's width and height. */
+export interface Rect extends Point {
+  w: number;
+  h: number;
+}
+
+export const WHOLE_IMAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
+
+export const rectBetween = (a: Point, b: Point): Rect => {
+  'worklet';
+  return {
+    x: Math.min(a.x, b.x),
+    y: Math.min(a.y, b.y),
+    w: Math.abs(a.x - b.x),
+    h: Math.abs(a.y - b.y),
+  };
+};
+
+export const boundingRect = (rects: readonly Rect[]): Rect =>
+  rectBetween(
+    {
+      x: Math.min(...rects.map((rect) => rect.x)),
+      y: Math.min(...rects.map((rect) => rect.y)),
+    },
+    {
+      x: Math.max(...rects.map((rect) => rect.x + rect.w)),
+      y: Math.max(...rects.map((rect) => rect.y + rect.h)),
+    },
+  );
+
+export const intersection = (a: Rect, b: Rect): Rect | null => {
+  const x = Math.max(a.x, b.x);
+  const y = Math.max(a.y, b.y);
+  const w = Math.min(a.x + a.w, b.x + b.w) - x;
+  const h = Math.min(a.y + a.h, b.y + b.h) - y;
+  return w > 0 && h > 0 ? { x, y, w, h } : null;
+};
