@@ -1,0 +1,15 @@
+const TAP_TRAVEL_PT = 6;
+const SWIPE_DRIFT_PT = 20;
+const SWIPE_SLOPE = Math.tan((8 * Math.PI) / 180);
+
+export const classifyStroke = (
+  dxPt: number,
+  dyPt: number,
+): 'tap' | 'swipe' | 'rectangle' => {
+  'worklet';
+  if (Math.hypot(dxPt, dyPt) < TAP_TRAVEL_PT) return 'tap';
+  const along = Math.max(Math.abs(dxPt), Math.abs(dyPt));
+  const drift = Math.min(Math.abs(dxPt), Math.abs(dyPt));
+  const followsAxis = drift <= SWIPE_DRIFT_PT && drift <= along * SWIPE_SLOPE;
+  return followsAxis ? 'swipe' : 'rectangle';
+};

@@ -1,0 +1,111 @@
+import { type Box, stretchOver } from '../box';
+
+/** Consecutive ink pixels in one row. */
+export interface Run {
+  y: number;
+  left: number;
+  right: number;
+}
+
+/** Ink pixels that touch one another: a letter, a word or a piece of art. */
+export interface Blob extends Box {
+  runs: Run[];
+  area: number;
+  outline: number;
+  /** Its strongest pixel and the background there, with ink as the darker. */
+  ink: number;
+  paper: number;
+}
+
+/** Pen width: a long stroke's outline is twice its length. */
+export const penOf = (blob: Blob): number => (2 * blob.area) / blob.outline;
+
+interface Growing extends Blob {
+  mergedInto: Growing | null;
+}
+
+interface OwnedRun extends Run {
+  owner: Growing;
+}
+
+const rootOf = (blob: Growing): Growing => {
+  let root = blob;
+  while (root.mergedInto) root = root.mergedInto;
+  return root;
+};
+
+const merge = (a: Growing, b: Growing): Growing => {
+  if (a.runs.length < b.runs.length) return merge(b, a);
+  for (const run of b.runs) a.runs.push(run);
+  stretchOver(a, b);
+  a.area += b.area;
+  a.outline += b.outline;
+  if (b.ink < a.ink) {
+    a.ink = b.ink;
+    a.paper = b.paper;
+  }
+  b.mergedInto = a;
+  return a;
+};
+
+/** Joins runs into blobs. Give it the runs in reading order. */
+export class BlobBuilder {
+  private readonly started: Growing[] = [];
+  private above: OwnedRun[] = [];
+  private current: OwnedRun[] = [];
+  private firstAbove = 0;
+
+  startRow(): void {
+    this.above = this.current;
+    this.current = [];
+    this.firstAbove = 0;
+  }
+
+  add(y: number, left: number, right: number, ink: number, paper: number) {
+    const { above } = this;
+    let owner: Growing | null = null;
+    let joined = 0;
+    for (let index = this.firstAbove; index < above.length; index++) {
+      const other = above[index] as OwnedRun;
+      if (other.left > right) break;
+      if (other.right < left) {
+        this.firstAbove = index + 1;
+        continue;
+      }
+      joined += Math.min(right, other.right) - Math.max(left, other.left);
+      const root = rootOf(other.owner);
+      owner = owner && owner !== root ? merge(owner, root) : root;
+    }
+    if (!owner) {
+      owner = {
+        left,
+        top: y,
+        right,
+        bottom: y,
+        runs: [],
+        area: 0,
+        outline: 0,
+        ink,
+        paper,
+        mergedInto: null,
+      };
+      this.started.push(owner);
+    }
+    const run = { y, left, right, owner };
+    this.current.push(run);
+    owner.runs.push(run);
+    owner.bottom = y + 1;
+    if (left < owner.left) owner.left = left;
+    if (right > owner.right) owner.right = right;
+    owner.area += right - left;
+    owner.outline += 2 * (1 + right - left - joined);
+    if (ink < owner.ink) {
+      owner.ink = ink;
+      owner.paper = paper;
+    }
+  }
+
+  blobs(): Blob[] {
+    return this.started.filter((blob) => !blob.mergedInto);
+  }
+}

@@ -1,0 +1,48 @@
+import type { GreyImage } from '../greyImage';
+import type { Steps } from '../steps';
+
+const ROWS_PER_STEP = 64;
+
+/**
+ * A running maximum along each row, written out as a column, so that doing it
+ * twice covers a square. `flip` is 255 for a minimum instead.
+ */
+function* sweep(
+  { width, height, pixels }: GreyImage,
+  radius: number,
+  flip: number,
+): Steps<GreyImage> {
+  const swept = new Uint8Array(pixels.length);
+  for (let y = 0; y < height; y++) {
+    const start = y * width;
+    const end = start + width;
+    let best = -1;
+    let bestAt = start;
+    let next = start;
+    for (let at = start, to = y; at < end; at++, to += height) {
+      if (bestAt < at - radius) {
+        best = -1;
+        next = at - radius;
+      }
+      for (; next <= at + radius && next < end; next++) {
+        const value = (pixels[next] as number) ^ flip;
+        if (value >= best) {
+          best = value;
+          bestAt = next;
+        }
+      }
+      swept[to] = best ^ flip;
+    }
+    if (y % ROWS_PER_STEP === 0) yield;
+  }
+  return { width: height, height: width, pixels: swept };
+}
+
+/** Gives each pixel the brightest (`flip` 0) or darkest (255) value near it. */
+export function* spread(
+  image: GreyImage,
+  radius: number,
+  flip: number,
+): Steps<GreyImage> {
+  return yield* sweep(yield* sweep(image, radius, flip), radius, flip);
+}

@@ -1,0 +1,31 @@
+/** 0 at `zero`, 1 at `one` and level beyond both. Either may be the larger. */
+export const ramp = (value: number, zero: number, one: number): number =>
+  Math.max(0, Math.min(1, (value - zero) / (one - zero)));
+
+/** How many times the larger of two positive numbers holds the smaller. */
+export const ratio = (a: number, b: number): number => (a > b ? a / b : b / a);
+
+export const sum = <T>(
+  items: readonly T[],
+  value: (item: T) => number,
+): number => {
+  let total = 0;
+  for (const item of items) total += value(item);
+  return total;
+};
+
+export const weightedMedian = <T>(
+  items: readonly T[],
+  value: (item: T) => number,
+  weight: (item: T) => number,
+): number => {
+  let remaining = sum(items, weight) / 2;
+  const sorted = items
+    .map((item) => ({ value: value(item), weight: weight(item) }))
+    .sort((a, b) => a.value - b.value);
+  for (const entry of sorted) {
+    remaining -= entry.weight;
+    if (remaining <= 0) return entry.value;
+  }
+  return 0;
+};

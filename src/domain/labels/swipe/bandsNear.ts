@@ -1,0 +1,120 @@
+import { heightOf, widthOf } from '../box';
+import type { Blob } from '../ink/blobs';
+import { type Band, bandThrough, levelBottom, levelTop } from '../lines/band';
+import { sum } from '../measures';
+import type { Aim } from './aim';
+
+const MAX_SLOPE = 0.125;
+const MAX_TILTS = 12;
+/** A row profile must be this much sharper per unit of slope to win. */
+const TILT_COST = 1.2;
+const MAX_BANDS = 3;
+const REACH_PT = 11;
+/** Rows belong to a peak while they have this share of its crossings. */
+const PEAK_SHARE = 0.4;
+
+interface Crossing {
+  x: number;
+  y: number;
+  weight: number;
+}
+
+const crossingsUnder = (
+  blobs: readonly Blob[],
+  aim: Aim,
+  isLoose: (blob: Blob) => boolean,
+): Crossing[] => {
+  const middle = (aim.left + aim.right) / 2;
+  const crossings: Crossing[] = [];
+  for (const blob of blobs) {
+    const weight = (blob.paper - blob.ink) * (isLoose(blob) ? 1 : 0.4);
+    for (const { y, left, right } of blob.runs) {
+      if (right < aim.left || left > aim.right) continue;
+      crossings.push({ x: (left + right) / 2 - middle, y, weight });
+    }
+  }
+  return crossings;
+};
+
+/** A word crosses a row many times, and a leader line once. */
+const rowProfile = (crossings: Crossing[], slope: number, rows: number) => {
+  const profile = new Float32Array(rows);
+  for (let index = 0; index < crossings.length; index++) {
+    const { x, y, weight } = crossings[index] as Crossing;
+    const row = (y + 0.5 - slope * x) | 0;
+    if (row >= 0 && row < rows)
+      profile[row] = (profile[row] as number) + weight;
+  }
+  return profile;
+};
+
+const sharpestSlope = (crossings: Crossing[], aim: Aim, rows: number) => {
+  const step = Math.max(3 / (aim.right - aim.left), MAX_SLOPE / MAX_TILTS);
+  const tilts = Math.floor(MAX_SLOPE / step);
+  let best = { slope: 0, sharpness: 0 };
+  for (let tilt = -tilts; tilt <= tilts; tilt++) {
+    const slope = tilt * step;
+    if (tilt && Math.abs(slope - aim.slope) > MAX_SLOPE) continue;
+    const sharpness =
+      rowProfile(crossings, slope, rows).reduce((all, n) => all + n * n, 0) *
+      (1 - TILT_COST * Math.abs(slope));
+    if (sharpness > best.sharpness) best = { slope, sharpness };
+  }
+  return best.slope;
+};
+
+/** Takes the highest peak near the finger out of a profile. */
+const takePeak = (profile: Float32Array, aim: Aim) => {
+  const reach = REACH_PT * aim.pt;
+  let peak = { row: 0, value: 0 };
+  profile.forEach((count, row) => {
+    const value = count * (1 - ((row - aim.y) / reach) ** 2);
+    if (value > peak.value) peak = { row, value };
+  });
+  if (!peak.value) return null;
+  const floor = PEAK_SHARE * (profile[peak.row] as number);
+  let top = peak.row;
+  let bottom = peak.row + 1;
+  while ((profile[top - 1] ?? 0) > floor) top--;
+  while ((profile[bottom] ?? 0) > floor) bottom++;
+  return { top, bottom };
+};
+
+/** The few strips under a swipe where a line of text may lie. */
+export const bandsNear = (
+  blobs: readonly Blob[],
+  aim: Aim,
+  rows: number,
+): Band[] => {
+  const isLoose = (blob: Blob) => blob.top > 0 && blob.bottom < rows - 3;
+  const crossings = crossingsUnder(blobs, aim, isLoose);
+  const slope = sharpestSlope(crossings, aim, rows);
+  const raw = rowProfile(crossings, slope, rows);
+  const profile = raw.map(
+    (count, row) => 2 * count + (raw[row - 1] ?? 0) + (raw[row + 1] ?? 0),
+  );
+  const drop = (slope * (aim.left + aim.right)) / 2;
+  const bands: Band[] = [];
+  while (bands.length < MAX_BANDS) {
+    const peak = takePeak(profile, aim);
+    if (!peak) break;
+    const middle = (peak.top + peak.bottom) / 2 - drop;
+    const glyphs = blobs.filter(
+      (blob) =>
+        blob.right > aim.left &&
+        blob.left < aim.right &&
+        levelTop(blob, slope) < middle &&
+        levelBottom(blob, slope) > middle &&
+        heightOf(blob) > 0.4 * (peak.bottom - peak.top) &&
+        heightOf(blob) < 3 * (peak.bottom - peak.top) &&
+        isLoose(blob),
+    );
+    const band =
+      sum(glyphs, widthOf) > 0.3 * (aim.right - aim.left)
+        ? bandThrough(glyphs, slope)
+        : { top: peak.top - drop, bottom: peak.bottom - drop, slope };
+    bands.push(band);
+    profile.fill(0, Math.max(0, peak.top - 2), peak.bottom + 2);
+  }
+  return bands;
+};
