@@ -1,0 +1,27 @@
+import { z } from 'zod/mini';
+
+export const MAX_DECK_NAME = 80;
+
+const deckName = z.string().check(
+  z.overwrite((name) => name.normalize('NFC').replace(/\s+/g, ' ').trim()),
+  z.regex(/[^\p{Cc}\p{Cf}\s]/u, 'Enter a name.'),
+  z.refine(
+    (name) => [...name].length <= MAX_DECK_NAME,
+    `Use ${MAX_DECK_NAME} characters or fewer.`,
+  ),
+);
+
+export type CheckedName =
+  { name: string; problem?: undefined } | { name?: undefined; problem: string };
+
+export const checkDeckName = (typed: string): CheckedName => {
+  const { data, error } = deckName.safeParse(typed);
+  return error ? { problem: error.issues[0]?.message ?? '' } : { name: data };
+};
+
+/** "Deck 1", or the first of "Deck 2", "Deck 3"… that is free. */
+export const readyDeckName = (taken: readonly string[]): string => {
+  let number = 1;
+  while (taken.includes(`Deck ${number}`)) number += 1;
+  return `Deck ${number}`;
+};

@@ -1,0 +1,60 @@
+import type { Framing, Rotation } from '@/domain/library/records';
+import {
+  type Point,
+  type Rect,
+  rectBetween,
+  type Size,
+  WHOLE_IMAGE,
+} from './rect';
+
+const turn = ({ x, y }: Point, rotation: number): Point => {
+  'worklet';
+  if (rotation === 90) return { x: 1 - y, y: x };
+  if (rotation === 180) return { x: 1 - x, y: 1 - y };
+  return rotation === 270 ? { x: y, y: 1 - x } : { x, y };
+};
+
+export const isSideways = (rotation: Rotation): boolean => rotation % 180 !== 0;
+
+/** The size in pixels of an image as it is shown. */
+export const framedSize = (image: Size & Framing): Size => {
+  const crop = image.crop ?? WHOLE_IMAGE;
+  const width = image.width * crop.w;
+  const height = image.height * crop.h;
+  return isSideways(image.rotation)
+    ? { width: height, height: width }
+    : { width, height };
+};
+
+/** From fractions of the stored image to fractions of the shown one. */
+export const toFramedPoint = (point: Point, framing: Framing): Point => {
+  'worklet';
+  const crop = framing.crop ?? WHOLE_IMAGE;
+  const x = (point.x - crop.x) / crop.w;
+  const y = (point.y - crop.y) / crop.h;
+  return turn({ x, y }, framing.rotation);
+};
+
+/** From fractions of the shown image to fractions of the stored one. */
+export const toStoredPoint = (point: Point, framing: Framing): Point => {
+  'worklet';
+  const crop = framing.crop ?? WHOLE_IMAGE;
+  const { x, y } = turn(point, (360 - framing.rotation) % 360);
+  return { x: crop.x + x * crop.w, y: crop.y + y * crop.h };
+};
+
+export const toFramedRect = (rect: Rect, framing: Framing): Rect => {
+  'worklet';
+  return rectBetween(
+    toFramedPoint(rect, framing),
+    toFramedPoint({ x: rect.x + rect.w, y: rect.y + rect.h }, framing),
+  );
+};
+
+export const toStoredRect = (rect: Rect, framing: Framing): Rect => {
+  'worklet';
+  return rectBetween(
+    toStoredPoint(rect, framing),
+    toStoredPoint({ x: rect.x + rect.w, y: rect.y + rect.h }, framing),
+  );
+};

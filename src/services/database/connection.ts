@@ -1,0 +1,39 @@
+export type SqlValue = string | number | null;
+
+export interface Reader {
+  all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
+}
+
+/** The little that the app needs of SQLite, on a device and under Node. */
+export interface Connection extends Reader {
+  run(sql: string, params?: readonly SqlValue[]): Promise<void>;
+  /** Several statements, with no parameters. */
+  exec(script: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Opens the bytes of a database file in memory; an empty one without them. */
+export type OpenScratch = (bytes?: Uint8Array) => Promise<ScratchConnection>;
+
+export interface ScratchConnection extends Connection {
+  toBytes(): Promise<Uint8Array>;
+}
+
+/** Matches a list passed as one JSON parameter: `id IN ${LIST}`. */
+export const LIST = '(SELECT value FROM json_each(?))';
+
+export const inTransaction = async <Result>(
+  connection: Connection,
+  job: () => Promise<Result>,
+): Promise<Result> => {
+  await connection.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await job();
+    await connection.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has already rolled back, and refuses to again.
+    await connection.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+};

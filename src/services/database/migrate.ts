@@ -1,0 +1,35 @@
+import { Problem } from '@/utils/problems';
+import { type Connection, inTransaction } from './connection';
+import { MIGRATIONS } from './migrations';
+
+/** Brings a database up to date; one from a newer app is left untouched. */
+export const migrate = async (
+  connection: Connection,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<void> => {
+  // With one owner, an exclusive lock lets the write-ahead log work without
+  // shared memory, which the web engine lacks. It must precede the first read.
+  await connection.exec('PRAGMA locking_mode = EXCLUSIVE');
+  const [row] = await connection.all<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  const version = row?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new Problem(
+      'Your decks were saved by a newer version of Coverslip. Update the app to open them. Nothing was changed.',
+    );
+  }
+  await connection.exec(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA synchronous = FULL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA temp_store = MEMORY;
+    PRAGMA cache_size = -16000;
+    PRAGMA journal_size_limit = 4194304;`);
+  for (const [index, script] of migrations.entries()) {
+    if (index < version) continue;
+    await inTransaction(connection, () =>
+      connection.exec(`${script}; PRAGMA user_version = ${index + 1}`),
+    );
+  }
+};

@@ -1,0 +1,60 @@
+import type { Deck } from '@/domain/library/records';
+import { localDay, localMidnight, nextMidnight } from '@/domain/schedule/day';
+import type { DeckCounts } from '@/domain/schedule/workload';
+import { decodeRecords } from '../tables';
+import type { Reader } from './reader';
+import { dueConditions, studyableTable } from './studyable';
+
+export interface DeckSummary extends Deck {
+  counts: DeckCounts;
+  /** Of the deck's first image. */
+  thumbnailUri: string | null;
+}
+
+const summarise = async (
+  sql: Reader,
+  now: number,
+  clause: string,
+  params: string[],
+): Promise<DeckSummary[]> => {
+  const { inDeck, reviewDue, stepDue } = dueConditions(now);
+  const count = (condition: string): string =>
+    `(SELECT count(*) FROM studyable q WHERE ${inDeck} AND ${condition})`;
+  const rows = await sql.all<Record<string, unknown>>(
+    `WITH ${await studyableTable(sql)},
+     started AS MATERIALIZED (
+       SELECT deckId FROM questions WHERE id IN (
+         SELECT questionId FROM reviewLogs WHERE prevState = 'new'
+           AND reviewedAt >= ${localMidnight(localDay(now))}
+           AND reviewedAt < ${nextMidnight(now)}))
+     SELECT d.*,
+       (SELECT count(*) FROM questions WHERE deckId = d.id) AS total,
+       ${count("q.state = 'new'")} AS fresh,
+       ${count(reviewDue)} + ${count(stepDue)} AS due,
+       (SELECT count(*) FROM questions WHERE deckId = d.id
+          AND suspended IN (0, 1) AND state = 'review') AS learned,
+       (SELECT count(*) FROM started WHERE deckId = d.id) AS startedToday,
+       (SELECT thumbnailUri FROM images WHERE deckId = d.id
+          ORDER BY position, id LIMIT 1) AS thumbnailUri
+     FROM decks d ${clause}`,
+    params,
+  );
+  return decodeRecords<'decks', DeckCounts & Pick<DeckSummary, 'thumbnailUri'>>(
+    'decks',
+    rows,
+  ).map(({ total, fresh, due, learned, startedToday, ...deck }) => ({
+    ...deck,
+    counts: { total, fresh, due, learned, startedToday },
+  }));
+};
+
+/** Newest first, counted as on the day of `now`. */
+export const listDecks = (sql: Reader, now: number): Promise<DeckSummary[]> =>
+  summarise(sql, now, 'ORDER BY d.createdAt DESC, d.id', []);
+
+export const findDeck = async (
+  sql: Reader,
+  now: number,
+  deckId: string,
+): Promise<DeckSummary | null> =>
+  (await summarise(sql, now, 'WHERE d.id = ?', [deckId]))[0] ?? null;

@@ -1,0 +1,150 @@
+import type {
+  Deck,
+  Fields,
+  Kind,
+  Question,
+  Records,
+} from '@/domain/library/records';
+import { type Connection, LIST } from '@/services/database/connection';
+import { insertRows } from '@/services/database/insertRows';
+import { Problem } from '@/utils/problems';
+import { recapForExamChanges, withDueDates } from './dueDates';
+import { mediaNamedBy } from './namedMedia';
+import { columnsOf, encodeRecords, findRecord, KINDS, TABLES } from './tables';
+
+/** The one path by which records change. It stamps them and queues them. */
+export interface Writer extends Pick<Connection, 'all' | 'run'> {
+  /** One time for the whole transaction. */
+  now: number;
+  /** Creates or replaces records. */
+  put<K extends Kind>(kind: K, records: readonly Fields<K>[]): Promise<void>;
+  /** Throws a `Problem` if the record has been deleted. */
+  patch<K extends Kind>(
+    kind: K,
+    id: string,
+    changes: Partial<Fields<K>>,
+  ): Promise<void>;
+  /** Deletes records, everything below them, and their media. */
+  remove(kind: Kind, ids: readonly string[]): Promise<void>;
+  /** Stores another device's records as they are stamped, queueing nothing. */
+  accept<K extends Kind>(
+    kind: K,
+    records: readonly Omit<Records[K], 'due'>[],
+  ): Promise<void>;
+}
+
+/** What a transaction did, for the library to act on once it commits. */
+export interface Aftermath {
+  changedKinds: Set<Kind>;
+  releasedMedia: Set<string>;
+}
+
+const LOCAL_STAMP = 'max(excluded.updatedAt, updatedAt + 1)';
+
+const upsertClause = (kind: Kind, isLocal: boolean): string => {
+  const kept = isLocal ? ['id', 'createdAt'] : ['id'];
+  const assignments = columnsOf(kind)
+    .filter((name) => !kept.includes(name))
+    .map((name) =>
+      isLocal && name === 'updatedAt'
+        ? `updatedAt = ${LOCAL_STAMP}`
+        : `"${name}" = excluded."${name}"`,
+    );
+  return `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`;
+};
+
+export const createWriter = (
+  sql: Connection,
+  deviceId: string,
+  now: number,
+  aftermath: Aftermath,
+): Writer => {
+  const markChanged = (kind: Kind, ids: string): Promise<void> =>
+    sql.run(
+      `INSERT OR IGNORE INTO syncQueue (kind, id)
+       SELECT ?, value FROM settings CROSS JOIN json_each(?) WHERE syncEnabled`,
+      [kind, ids],
+    );
+
+  const store = async (
+    kind: Kind,
+    records: readonly object[],
+    isLocal: boolean,
+  ): Promise<void> => {
+    if (records.length === 0) return;
+    if (kind === 'decks') await recapForExamChanges(sql, records as Deck[]);
+    const complete =
+      kind === 'questions'
+        ? await withDueDates(sql, records as Question[])
+        : records;
+    await insertRows(
+      sql,
+      `INSERT INTO ${kind} ("${columnsOf(kind).join('","')}")`,
+      encodeRecords(kind, complete),
+      upsertClause(kind, isLocal),
+    );
+    aftermath.changedKinds.add(kind);
+  };
+
+  const put: Writer['put'] = async (kind, records) => {
+    if (records.length === 0) return;
+    const stamped = records.map((record) => ({
+      ...record,
+      createdAt: record.createdAt ?? now,
+      updatedAt: now,
+      updatedBy: deviceId,
+    }));
+    await store(kind, stamped, true);
+    await markChanged(kind, JSON.stringify(records.map(({ id }) => id)));
+  };
+
+  const removeChildren = async (kind: Kind, ids: string): Promise<void> => {
+    for (const childKind of KINDS) {
+      for (const [column, parent] of Object.entries(
+        TABLES[childKind].parents,
+      )) {
+        if (parent !== kind) continue;
+        const children = await sql.all<{ id: string }>(
+          `SELECT id FROM ${childKind} WHERE ${column} IN ${LIST}`,
+          [ids],
+        );
+        await remove(
+          childKind,
+          children.map(({ id }) => id),
+        );
+      }
+    }
+  };
+
+  const remove: Writer['remove'] = async (kind, idList) => {
+    if (idList.length === 0) return;
+    const ids = JSON.stringify(idList);
+    // Each child leaves its own marker, so that other devices drop it too.
+    await removeChildren(kind, ids);
+    for (const path of await mediaNamedBy(sql, kind, idList)) {
+      aftermath.releasedMedia.add(path);
+    }
+    await sql.run(
+      `INSERT OR IGNORE INTO deletions (kind, id, deletedAt)
+       SELECT ?, value, ? FROM json_each(?)`,
+      [kind, now, ids],
+    );
+    await sql.run(`DELETE FROM ${kind} WHERE id IN ${LIST}`, [ids]);
+    await markChanged(kind, ids);
+    aftermath.changedKinds.add(kind);
+  };
+
+  return {
+    now,
+    all: sql.all,
+    run: sql.run,
+    put,
+    remove,
+    accept: (kind, records) => store(kind, records, false),
+    patch: async (kind, id, changes) => {
+      const record = await findRecord(sql, kind, id);
+      if (!record) throw new Problem('That has been deleted.');
+      await put(kind, [{ ...record, ...changes }]);
+    },
+  };
+};

@@ -1,0 +1,42 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { MEDIA_FOLDER, type MediaFiles, mediaFileName } from './mediaFiles';
+
+export const openDeviceFiles = async (): Promise<MediaFiles> => {
+  const folder = new Directory(Paths.document, MEDIA_FOLDER);
+  folder.create({ idempotent: true });
+  const fileAt = (path: string): File => new File(folder, mediaFileName(path));
+
+  // Filled under another name, so that a kill never leaves half a file.
+  const publish = async (
+    path: string,
+    fill: (partial: File) => void | Promise<void>,
+  ): Promise<void> => {
+    const partial = new File(Paths.cache, `partial-${mediaFileName(path)}`);
+    await fill(partial);
+    await partial.move(fileAt(path), { overwrite: true });
+  };
+
+  return {
+    write: (path, bytes) => publish(path, (partial) => partial.write(bytes)),
+    copyIn: (path, sourceUrl) =>
+      publish(path, (partial) =>
+        new File(sourceUrl).copy(partial, { overwrite: true }),
+      ),
+    read: (path) => fileAt(path).bytes(),
+    url: async (path) => {
+      const file = fileAt(path);
+      if (!file.exists) throw new Error(`Missing file: ${path}`);
+      return file.uri;
+    },
+    size: async (path) => {
+      const file = fileAt(path);
+      return file.exists ? file.size : 0;
+    },
+    remove: async (path) => {
+      const file = fileAt(path);
+      if (file.exists) file.delete();
+    },
+    list: async () =>
+      folder.list().map((entry) => `${MEDIA_FOLDER}/${entry.name}`),
+  };
+};
