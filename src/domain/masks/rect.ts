@@ -45,3 +45,21 @@ export const intersection = (a: Rect, b: Rect): Rect | null => {
   const h = Math.min(a.y + a.h, b.y + b.h) - y;
   return w > 0 && h > 0 ? { x, y, w, h } : null;
 };
+
+/** What is left of `rect` outside all `holes`, as boxes that don't overlap. */
+export const subtractRects = (rect: Rect, holes: readonly Rect[]): Rect[] =>
+  holes.reduce<Rect[]>(
+    (parts, hole) =>
+      parts.flatMap((part) => {
+        const cut = intersection(part, hole);
+        if (!cut) return [part];
+        const [right, bottom] = [cut.x + cut.w, cut.y + cut.h];
+        return [
+          { ...part, h: cut.y - part.y },
+          { ...part, y: bottom, h: part.y + part.h - bottom },
+          { ...cut, x: part.x, w: cut.x - part.x },
+          { ...cut, x: right, w: part.x + part.w - right },
+        ].filter(({ w, h }) => w > 0 && h > 0);
+      }),
+    [rect],
+  );

@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { join } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import sirv from 'sirv';
+import { type App, BLANK_PATH, driveApp } from './app';
+
+const DIST = join(__dirname, '../../dist');
+const LOCAL = /^(blob:|data:|http:\/\/(localhost|127\.0\.0\.1):)/;
+
+interface Fixtures {
+  app: App;
+  /** Console errors that a test provokes on purpose. */
+  expectedErrors: RegExp | null;
+  /** A real profile folder: a throwaway one keeps its storage in memory. */
+  onDisk: boolean;
+}
+
+export const test = base.extend<Fixtures, { origin: string }>({
+  expectedErrors: [null, { option: true }],
+  onDisk: [false, { option: true }],
+
+  origin: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads the pattern
+    async ({}, use) => {
+      const serve = sirv(DIST, { maxAge: 3600, etag: true });
+      const server = createServer((request, response) => {
+        if (request.url !== BLANK_PATH) return serve(request, response);
+        response.setHeader('content-type', 'text/html');
+        response.end('<link rel="icon" href="data:,">');
+      }).listen(0, '127.0.0.1');
+      await once(server, 'listening');
+      await use(`http://127.0.0.1:${server.address().port}`);
+      server.closeAllConnections();
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ origin }, use) => use(origin),
+
+  context: async (
+    { context, onDisk, playwright, launchOptions },
+    use,
+    info,
+  ) => {
+    if (!onDisk) return use(context);
+    const profile = info.outputPath('profile');
+    const kept = await playwright.chromium.launchPersistentContext(
+      profile,
+      launchOptions,
+    );
+    await use(kept);
+    await kept.close();
+    await rm(profile, { recursive: true });
+  },
+
+  app: async ({ page, context, expectedErrors }, use) => {
+    const faults: string[] = [];
+    context.on('console', (message) => {
+      if (message.type() === 'error') faults.push(message.text());
+    });
+    context.on('weberror', (event) => faults.push(event.error().stack));
+    context.on('request', (request) => {
+      if (!LOCAL.test(request.url())) faults.push(`Asked for ${request.url()}`);
+    });
+    await use(await driveApp(page));
+    expect(faults.filter((fault) => !expectedErrors?.test(fault))).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,19 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
+    <meta name="color-scheme" content="dark">
+    <link rel="icon" href="data:,">
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; overscroll-behavior: none; background: #061d2a; }
+      #root { display: flex; flex: 1; }
+    </style>
+  </head>
+  <body>
+    <noscript>Coverslip needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

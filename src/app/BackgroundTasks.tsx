@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useLibraryUpkeep } from './useLibraryUpkeep';
+
+/** What runs for as long as the app does, whichever screen is open. */
+export const BackgroundTasks = (): ReactNode => {
+  useLibraryUpkeep();
+  return null;
+};

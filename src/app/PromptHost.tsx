@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Dialog } from '@/components/ui/Dialog';
+import { PillButton } from '@/components/ui/PillButton';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { type Toast, usePrompts } from '@/state/prompts';
+import { sizes, space } from '@/tokens/scales';
+
+const TOAST_MS = 5000;
+
+const dismissToast = (): void => usePrompts.setState({ toast: null });
+
+const ToastBanner = ({ toast }: { toast: Toast }): ReactElement => {
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    // A failure stays until it has been read.
+    if (toast.tone === 'danger') return;
+    const timer = setTimeout(dismissToast, TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return (
+    <View style={[styles.toast, { top: top + sizes.control + space.lg }]}>
+      <Banner {...toast}>
+        <RoundButton
+          icon={X}
+          label="Dismiss"
+          color={toast.tone}
+          onPress={dismissToast}
+        />
+      </Banner>
+    </View>
+  );
+};
+
+export const PromptHost = (): ReactElement => {
+  const { confirmations, toast } = usePrompts();
+  const [asked] = confirmations;
+  return (
+    <>
+      {toast ? <ToastBanner toast={toast} /> : null}
+      {asked ? (
+        <Dialog title={asked.title} onClose={() => asked.answer(false)}>
+          <AppText color="textSoft">{asked.message}</AppText>
+          <PillButton
+            label={asked.confirmLabel}
+            tone={asked.isDestructive ? 'danger' : 'gold'}
+            onPress={() => asked.answer(true)}
+          />
+          <PillButton
+            label={asked.cancelLabel ?? 'Cancel'}
+            tone="quiet"
+            onPress={() => asked.answer(false)}
+          />
+        </Dialog>
+      ) : null}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.dialog,
+    paddingHorizontal: space.lg,
+  },
+});

@@ -1,0 +1,27 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { rootNavigation } from '@/navigation/rootNavigation';
+import type { StackRoutes } from '@/navigation/routes';
+import { colors } from '@/tokens/colors';
+import { HomeTabs } from './HomeTabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.page },
+};
+
+// No screen is a native modal: iOS could not show the app's dialogs over it.
+export const ScreenStack = (): ReactElement => (
+  <NavigationContainer
+    ref={rootNavigation}
+    theme={theme}
+    documentTitle={{ formatter: () => 'Coverslip' }}
+  >
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+    </Stack.Navigator>
+  </NavigationContainer>
+);

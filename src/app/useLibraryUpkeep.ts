@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { LIBRARY_QUERY } from '@/hooks/useLibraryQuery';
+import { useToday } from '@/hooks/useToday';
+import { showProblem } from '@/state/prompts';
+import { useServices } from '@/state/services';
+
+// Late enough not to compete with the first screen.
+const SWEEP_DELAY_MS = 1500;
+
+/** Keeps what screens have read up to date, and sweeps orphaned media once. */
+export const useLibraryUpkeep = (): void => {
+  const { library } = useServices();
+  const queryClient = useQueryClient();
+  const today = useToday();
+  const countedOn = useRef(today);
+
+  useEffect(() => {
+    const refresh = (): void => {
+      const filter = { queryKey: [LIBRARY_QUERY] };
+      // A first read that is under way may have missed this write.
+      void queryClient.cancelQueries(filter);
+      void queryClient.invalidateQueries(filter);
+    };
+    if (countedOn.current !== today) refresh();
+    countedOn.current = today;
+    return library.subscribe(refresh);
+  }, [library, queryClient, today]);
+
+  useEffect(() => {
+    const sweep = (): Promise<void> => library.sweepMedia().catch(showProblem);
+    const timer = setTimeout(sweep, SWEEP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [library]);
+};

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { colors } from '@/tokens/colors';
+import { radius } from '@/tokens/scales';
+import type { StageControl } from './useStage';
+import { type Finger, useStageGesture } from './useStageGesture';
+
+interface Props {
+  control: StageControl;
+  finger?: Finger;
+  /** Drawn at `control.sizes.picture`; it zooms and pans. */
+  children: ReactNode;
+  /** Above the picture, in stage points; its buttons take their own taps. */
+  overlay?: ReactNode;
+  style?: ViewProps['style'];
+}
+
+/** The cream card on which a picture is pinched and panned. */
+export const ZoomStage = ({
+  control,
+  finger,
+  children,
+  overlay,
+  style,
+}: Props): ReactElement => {
+  const { camera, sizes, onLayout } = control;
+  const gesture = useStageGesture(control, finger);
+  const placement = useAnimatedStyle(() => {
+    const { x, y, zoom } = camera.get();
+    return {
+      transform: [{ translateX: x }, { translateY: y }, { scale: zoom }],
+    };
+  });
+  return (
+    <View testID="zoom-stage" style={[styles.card, style]} onLayout={onLayout}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Animated.View style={[styles.picture, sizes.picture, placement]}>
+            {sizes.picture.width > 0 ? children : null}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {overlay}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    backgroundColor: colors.paper,
+  },
+  picture: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    transformOrigin: 'top left',
+    pointerEvents: 'none',
+  },
+});

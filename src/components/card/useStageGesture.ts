@@ -1,0 +1,113 @@
+import { useMemo } from 'react';
+import { Gesture, type ManualGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { moveCamera } from '@/domain/masks/camera';
+import type { Point } from '@/domain/masks/rect';
+import type { StageControl } from './useStage';
+
+/** Worklets for a single finger, in stage points. Keep the object stable. */
+export interface Finger {
+  down?: (at: Point) => void;
+  /** Return true to take the move; otherwise it pans the picture. */
+  move?: (at: Point, start: Point) => boolean;
+  up?: (at: Point, start: Point) => void;
+  /** A second finger came down, or the system took the touch. */
+  cancel?: () => void;
+}
+
+interface Touch extends Point {
+  id: number;
+}
+
+const middle = (a: Point, b: Point): Point => {
+  'worklet';
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+};
+
+const gap = (a: Point, b: Point): number => {
+  'worklet';
+  return Math.max(1, Math.hypot(a.x - b.x, a.y - b.y));
+};
+
+const without = (touches: Touch[], gone: readonly Touch[]): Touch[] => {
+  'worklet';
+  return touches.filter(({ id }) => !gone.some((touch) => touch.id === id));
+};
+
+/** Built on raw touches, because the library's pinch lags behind on web. */
+export const useStageGesture = (
+  { camera, sizes, setZoom }: StageControl,
+  finger: Finger | undefined,
+): ManualGesture => {
+  const touches = useSharedValue<Touch[]>([]);
+  /** Where the finger came down; null once a second one has joined it. */
+  const start = useSharedValue<Point | null>(null);
+
+  return useMemo(() => {
+    const dropStroke = (): void => {
+      'worklet';
+      if (start.get()) finger?.cancel?.();
+      start.set(null);
+    };
+    return Gesture.Manual()
+      .shouldCancelWhenOutside(false)
+      .onTouchesDown(({ changedTouches }, state) => {
+        'worklet';
+        const added = changedTouches.map(({ id, x, y }) => ({ id, x, y }));
+        const all = [...without(touches.get(), added), ...added];
+        touches.set(all);
+        const [first] = all;
+        if (first && all.length === 1) {
+          start.set(first);
+          finger?.down?.(first);
+        } else dropStroke();
+        state.begin();
+        state.activate();
+      })
+      .onTouchesMove(({ allTouches }) => {
+        'worklet';
+        const before = touches.get();
+        const after = before.map((touch) => {
+          const { id, x, y } =
+            allTouches.find((moved) => moved.id === touch.id) ?? touch;
+          return { id, x, y };
+        });
+        touches.set(after);
+        const [a0, b0] = before;
+        const [a1, b1] = after;
+        if (!a0 || !a1) return;
+        if (b0 && b1) {
+          const factor = gap(a1, b1) / gap(a0, b0);
+          const [from, to] = [middle(a0, b0), middle(a1, b1)];
+          camera.set(moveCamera(camera.get(), from, to, factor, sizes));
+          return;
+        }
+        const origin = start.get();
+        if (origin && finger?.move?.(a1, origin)) return;
+        camera.set(moveCamera(camera.get(), a0, a1, 1, sizes));
+      })
+      .onTouchesUp(({ changedTouches }, state) => {
+        'worklet';
+        const [lifted] = changedTouches;
+        const origin = start.get();
+        start.set(null);
+        if (origin && lifted)
+          finger?.up?.({ x: lifted.x, y: lifted.y }, origin);
+        const left = without(touches.get(), changedTouches);
+        touches.set(left);
+        if (left.length > 0) return;
+        state.end();
+        if (!origin) scheduleOnRN(setZoom, camera.get().zoom);
+      })
+      .onTouchesCancelled((_, state) => {
+        'worklet';
+        state.fail();
+      })
+      .onFinalize(() => {
+        'worklet';
+        dropStroke();
+        touches.set([]);
+      });
+  }, [camera, sizes, setZoom, finger, touches, start]);
+};

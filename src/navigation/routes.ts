@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Decks: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  DeckDetail: { deckId: string };
+  /** Without a deck, the screen asks which one. */
+  Import: { source: 'photo' | 'pdf' | 'share'; deckId?: string };
+  ApkgImport: undefined;
+  /** Without `imageIds`: the deck's images that await masks or have a draft. */
+  MaskEditor: { deckId: string; imageIds?: string[] };
+  /**
+   * `questionId` is a question or an unsaved mask. With `imageId`, the screen
+   * steps through that image's masks as the editor has them.
+   */
+  AnswerEditor: { deckId: string; questionId: string; imageId?: string };
+  Study: { deckId: string };
+  CramSetup: { deckId: string };
+  Cram: undefined;
+  /** It closes itself after a purchase; the caller sees the new tier then. */
+  Paywall: { reason?: 'questions' | 'apkg' | 'sync' } | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface Preferences {
+  trackingConsent: 'unknown' | 'allowed' | 'denied';
+  /** "HH:MM" on a 24-hour clock. */
+  reminderTime: string | null;
+  fitsSwipes: boolean;
+  isMuted: boolean;
+}
+
+/** Small flags of this device. Change them with `usePreferences.setState`. */
+export const usePreferences = create<Preferences>()(
+  persist(
+    (): Preferences => ({
+      trackingConsent: 'unknown',
+      reminderTime: null,
+      fitsSwipes: true,
+      isMuted: false,
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      // Start-up waits for them, so that no screen sees the defaults first.
+      skipHydration: true,
+    },
+  ),
+);

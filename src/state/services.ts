@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+import type { Library } from '@/services/library/library';
+
+export interface Services {
+  library: Library;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export const useServices = (): Services => {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('The services are not open yet');
+  return services;
+};
