@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import sirv from 'sirv';
 import { type App, BLANK_PATH, driveApp } from './app';
+import { declineTracking } from './preferences';
 
 const DIST = join(__dirname, '../../dist');
 const LOCAL = /^(blob:|data:|http:\/\/(localhost|127\.0\.0\.1):)/;
@@ -15,11 +16,14 @@ interface Fixtures {
   expectedErrors: RegExp | null;
   /** A real profile folder: a throwaway one keeps its storage in memory. */
   onDisk: boolean;
+  /** Lets the tracking prompt appear; otherwise it has been declined. */
+  asksToTrack: boolean;
 }
 
 export const test = base.extend<Fixtures, { origin: string }>({
   expectedErrors: [null, { option: true }],
   onDisk: [false, { option: true }],
+  asksToTrack: [false, { option: true }],
 
   origin: [
     // biome-ignore lint/correctness/noEmptyPattern: Playwright reads the pattern
@@ -56,7 +60,8 @@ export const test = base.extend<Fixtures, { origin: string }>({
     await rm(profile, { recursive: true });
   },
 
-  app: async ({ page, context, expectedErrors }, use) => {
+  app: async ({ page, context, expectedErrors, asksToTrack }, use) => {
+    if (!asksToTrack) await declineTracking(page);
     const faults: string[] = [];
     context.on('console', (message) => {
       if (message.type() === 'error') faults.push(message.text());

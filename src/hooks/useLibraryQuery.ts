@@ -32,11 +32,13 @@ const useIsOnScreen = (): boolean => {
 export const useLibraryQuery = <Result>(
   key: readonly unknown[],
   query: (sql: Reader, now: number) => Promise<Result>,
+  keepUnusedMs = Number.POSITIVE_INFINITY,
 ): UseQueryResult<Result> => {
   const library = useLibraryReader();
   return useQuery({
     queryKey: [LIBRARY_QUERY, ...key],
     queryFn: () => library.read((sql) => query(sql, library.now())),
+    gcTime: keepUnusedMs,
     subscribed: useIsOnScreen(),
   });
 };

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { DeckDetailScreen } from '@/features/decks/screens/DeckDetailScreen';
 import { rootNavigation } from '@/navigation/rootNavigation';
 import type { StackRoutes } from '@/navigation/routes';
 import { colors } from '@/tokens/colors';
@@ -22,6 +23,7 @@ export const ScreenStack = (): ReactElement => (
   >
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="DeckDetail" component={DeckDetailScreen} />
     </Stack.Navigator>
   </NavigationContainer>
 );

@@ -61,6 +61,8 @@ CREATE TABLE questions (${STAMPS},
 );
 CREATE INDEX questionsByDue
   ON questions (deckId, suspended, state, due, uncappedDue);
+CREATE INDEX basicCards ON questions (deckId, createdAt, id)
+  WHERE maskId IS NULL;
 CREATE INDEX questionsByAge ON questions (createdAt);
 CREATE UNIQUE INDEX questionsByAnkiCard ON questions (ankiGuid, ankiOrd)
   WHERE ankiGuid IS NOT NULL;

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StoredImage } from '@/components/media/StoredImage';
+import { AppText } from '@/components/ui/AppText';
+import { Glyph } from '@/components/ui/Glyph';
+import type { Day } from '@/domain/schedule/day';
+import { daysLeft, describeExam, dueToday } from '@/domain/schedule/workload';
+import type { DeckSummary } from '@/services/library/queries/decks';
+import { countOf } from '@/utils/countOf';
+import { ListRow, THUMBNAIL } from './ListRow';
+
+const NEAR_EXAM_DAYS = 14;
+
+const DueFigure = ({ due }: { due: number }): ReactElement => (
+  <View style={styles.due}>
+    {due > 0 ? (
+      <AppText kind="heading">{due}</AppText>
+    ) : (
+      <Glyph icon={Check} color="success" />
+    )}
+    <AppText kind="small" color="textSoft">
+      {due > 0 ? 'due' : 'done'}
+    </AppText>
+  </View>
+);
+
+interface Props {
+  deck: DeckSummary;
+  today: Day;
+}
+
+export const DeckRow = ({ deck, today }: Props): ReactElement => {
+  const navigation = useNavigation();
+  const { counts, thumbnailUri } = deck;
+  const days = daysLeft(deck.examDate, today);
+  const isExamNear = days !== null && days >= 0 && days <= NEAR_EXAM_DAYS;
+  return (
+    <ListRow
+      testID="deck-row"
+      title={deck.name}
+      picture={
+        thumbnailUri ? (
+          <StoredImage path={thumbnailUri} style={THUMBNAIL} />
+        ) : (
+          <Glyph icon={Layers} color="ink" size={24} />
+        )
+      }
+      detail={
+        <>
+          {`${countOf(counts.total, 'question')} · `}
+          <AppText kind="caption" color={isExamNear ? 'gold' : 'textSoft'}>
+            {describeExam(days)}
+          </AppText>
+        </>
+      }
+      figure={counts.total > 0 ? <DueFigure due={dueToday(counts)} /> : null}
+      onPress={() => navigation.navigate('DeckDetail', { deckId: deck.id })}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  due: { alignItems: 'center' },
+});

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { TopBar } from '@/components/ui/TopBar';
+import type { Day } from '@/domain/schedule/day';
+import { daysLeft, describeExam } from '@/domain/schedule/workload';
+import { renameDeck } from '@/services/library/commands/decks';
+import type { DeckSummary } from '@/services/library/queries/decks';
+import { useServices } from '@/state/services';
+import { countOf } from '@/utils/countOf';
+import { useConfirmedDelete } from '../hooks/useConfirmedDelete';
+import { DeckNameDialog } from './DeckNameDialog';
+
+interface Props {
+  deck: DeckSummary;
+  today: Day;
+}
+
+export const DeckTopBar = ({ deck, today }: Props): ReactElement => {
+  const navigation = useNavigation();
+  const { library } = useServices();
+  const confirmDelete = useConfirmedDelete();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const questions = countOf(deck.counts.total, 'question');
+  return (
+    <TopBar
+      title={deck.name}
+      subtitle={`${questions} · ${describeExam(daysLeft(deck.examDate, today))}`}
+      onBack={navigation.goBack}
+    >
+      <RoundButton
+        icon={Pencil}
+        label="Rename deck"
+        onPress={() => setIsRenaming(true)}
+      />
+      <RoundButton
+        icon={Trash}
+        label="Delete deck"
+        onPress={() =>
+          confirmDelete({
+            kind: 'decks',
+            id: deck.id,
+            title: `Delete ${deck.name}?`,
+            loses: `its ${questions}, with all images, answers and history`,
+          })
+        }
+      />
+      {isRenaming ? (
+        <DeckNameDialog
+          title="Rename deck"
+          actionLabel="Save"
+          initialName={deck.name}
+          onSubmit={(name) => renameDeck(library, deck.id, name)}
+          onClose={() => setIsRenaming(false)}
+        />
+      ) : null}
+    </TopBar>
+  );
+};

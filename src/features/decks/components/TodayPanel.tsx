@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Figure } from '@/components/ui/Figure';
+import { Panel } from '@/components/ui/Panel';
+import { PillButton } from '@/components/ui/PillButton';
+import { Row } from '@/components/ui/Row';
+import type { Day } from '@/domain/schedule/day';
+import { daysLeft, dueToday, mostPressing } from '@/domain/schedule/workload';
+import type { DeckSummary } from '@/services/library/queries/decks';
+import { plural } from '@/utils/countOf';
+
+interface Props {
+  decks: readonly DeckSummary[];
+  today: Day;
+}
+
+export const TodayPanel = ({ decks, today }: Props): ReactElement => {
+  const navigation = useNavigation();
+  const withWork = decks.filter((deck) => dueToday(deck.counts) > 0);
+  const due = withWork.reduce((sum, deck) => sum + dueToday(deck.counts), 0);
+  const next = mostPressing(withWork, today);
+  const days = daysLeft(mostPressing(decks, today)?.examDate ?? null, today);
+  return (
+    <Panel>
+      <Row spread>
+        <Figure label="Due today" value={due} unit={plural(due, 'question')} />
+        {days !== null && days >= 0 ? (
+          <Figure
+            label="Next exam"
+            value={days === 0 ? 'Today' : days}
+            unit={days === 0 ? undefined : plural(days, 'day')}
+            color="gold"
+          />
+        ) : null}
+      </Row>
+      {next ? (
+        <PillButton
+          label={`Study ${next.name}`}
+          onPress={() => navigation.navigate('Study', { deckId: next.id })}
+        />
+      ) : (
+        <AppText color="textSoft">Nothing is waiting today.</AppText>
+      )}
+    </Panel>
+  );
+};

@@ -1,0 +1,82 @@
+import type { ImageItem, SideContent } from '@/domain/library/records';
+import type { Rect } from '@/domain/masks/rect';
+import { decodeRecords, selectRecords } from '../tables';
+import type { Reader } from './reader';
+
+export const PAGE_SIZE = 24;
+
+export interface ContentCounts {
+  images: number;
+  basicCards: number;
+  /** Images that await masks or have unsaved ones. */
+  unfinished: number;
+}
+
+export const countContents = async (
+  sql: Reader,
+  deckId: string,
+): Promise<ContentCounts> => {
+  const [counts] = await sql.all<ContentCounts>(
+    `SELECT count(*) AS images,
+       count(*) FILTER (WHERE awaitingMasks
+         OR id IN (SELECT imageId FROM drafts)) AS unfinished,
+       (SELECT count(*) FROM questions INDEXED BY basicCards
+         WHERE deckId = ?1 AND maskId IS NULL) AS basicCards
+     FROM images WHERE deckId = ?1`,
+    [deckId],
+  );
+  return counts ?? { images: 0, basicCards: 0, unfinished: 0 };
+};
+
+export interface ListedImage extends ImageItem {
+  questions: number;
+  hasDraft: boolean;
+  /** Every box of every saved mask. */
+  rects: Rect[];
+}
+
+export const listImages = async (
+  sql: Reader,
+  deckId: string,
+  page: number,
+): Promise<ListedImage[]> => {
+  const rows = await sql.all<Record<string, unknown>>(
+    `SELECT images.*, id IN (SELECT imageId FROM drafts) AS hasDraft,
+       (SELECT json_group_array(json_insert(moreRects, '$[#]',
+          json_object('x', x, 'y', y, 'w', w, 'h', h)))
+        FROM masks WHERE imageId = images.id) AS boxes
+     FROM images WHERE deckId = ? ORDER BY position, id LIMIT ? OFFSET ?`,
+    [deckId, PAGE_SIZE, page * PAGE_SIZE],
+  );
+  return decodeRecords<'images', { hasDraft: number; boxes: string }>(
+    'images',
+    rows,
+  ).map(({ boxes, hasDraft, ...image }) => {
+    const masks: Rect[][] = JSON.parse(boxes);
+    return {
+      ...image,
+      hasDraft: hasDraft === 1,
+      questions: masks.length,
+      rects: masks.flat(),
+    };
+  });
+};
+
+export interface ListedCard {
+  id: string;
+  front: SideContent | null;
+  suspended: boolean;
+}
+
+export const listBasicCards = (
+  sql: Reader,
+  deckId: string,
+  page: number,
+): Promise<ListedCard[]> =>
+  selectRecords(
+    sql,
+    'questions',
+    `INDEXED BY basicCards WHERE deckId = ? AND maskId IS NULL
+     ORDER BY createdAt, id LIMIT ? OFFSET ?`,
+    [deckId, PAGE_SIZE, page * PAGE_SIZE],
+  );
