@@ -2,9 +2,18 @@ import { z } from 'zod/mini';
 
 export const MAX_DECK_NAME = 80;
 
+// Pasted by accident; SQLite would end the name at a NUL.
+const CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu;
+
 const deckName = z.string().check(
-  z.overwrite((name) => name.normalize('NFC').replace(/\s+/g, ' ').trim()),
-  z.regex(/[^\p{Cc}\p{Cf}\s]/u, 'Enter a name.'),
+  z.overwrite((name) =>
+    name
+      .normalize('NFC')
+      .replace(CONTROL_CHARACTERS, '')
+      .replace(/\s+/g, ' ')
+      .trim(),
+  ),
+  z.regex(/[^\p{Cf}\s]/u, 'Enter a name.'),
   z.refine(
     (name) => [...name].length <= MAX_DECK_NAME,
     `Use ${MAX_DECK_NAME} characters or fewer.`,

@@ -3,14 +3,16 @@ import Check from 'lucide-react-native/icons/check';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StoredImage } from '@/components/media/StoredImage';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import type { Day } from '@/domain/schedule/day';
 import { daysLeft, describeExam, dueToday } from '@/domain/schedule/workload';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
+import { listImages } from '@/services/library/queries/deckContents';
 import type { DeckSummary } from '@/services/library/queries/decks';
 import { countOf } from '@/utils/countOf';
-import { ListRow, THUMBNAIL } from './ListRow';
+import { ListRow } from './ListRow';
+import { MaskedThumbnail } from './MaskedThumbnail';
 
 const NEAR_EXAM_DAYS = 14;
 
@@ -34,7 +36,11 @@ interface Props {
 
 export const DeckRow = ({ deck, today }: Props): ReactElement => {
   const navigation = useNavigation();
-  const { counts, thumbnailUri } = deck;
+  const { counts } = deck;
+  const [firstImage] =
+    useLibraryQuery(['firstImage', deck.id], (sql) =>
+      listImages(sql, deck.id, 0, 1),
+    ).data ?? [];
   const days = daysLeft(deck.examDate, today);
   const isExamNear = days !== null && days >= 0 && days <= NEAR_EXAM_DAYS;
   return (
@@ -42,8 +48,8 @@ export const DeckRow = ({ deck, today }: Props): ReactElement => {
       testID="deck-row"
       title={deck.name}
       picture={
-        thumbnailUri ? (
-          <StoredImage path={thumbnailUri} style={THUMBNAIL} />
+        firstImage ? (
+          <MaskedThumbnail image={firstImage} />
         ) : (
           <Glyph icon={Layers} color="ink" size={24} />
         )

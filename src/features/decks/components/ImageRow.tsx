@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
-import { MaskedImage } from '@/components/card/MaskedImage';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { fitInside } from '@/domain/masks/camera';
-import { framedSize } from '@/domain/masks/framing';
 import {
   type ListedImage,
   listImages,
 } from '@/services/library/queries/deckContents';
-import { colors } from '@/tokens/colors';
 import { countOf } from '@/utils/countOf';
 import { useConfirmedDelete } from '../hooks/useConfirmedDelete';
 import { useListedItem } from '../hooks/useListedItem';
-import { ListRow, THUMBNAIL } from './ListRow';
-
-const PLAIN_MASK = { fill: colors.ink, edges: [] };
+import { ListRow } from './ListRow';
+import { MaskedThumbnail } from './MaskedThumbnail';
 
 const describeImage = (image: ListedImage): string =>
   [
@@ -36,21 +31,14 @@ export const ImageRow = memo(({ deckId, index }: Props): ReactElement => {
   const confirmDelete = useConfirmedDelete();
   const image = useListedItem('images', listImages, deckId, index);
   if (!image) return <ListRow />;
-  const { id, rects, questions } = image;
+  const { id, questions } = image;
   const name = `image ${index + 1}`;
   return (
     <ListRow
       testID="image-row"
       title={image.caption ?? `Image ${index + 1}`}
       detail={describeImage(image)}
-      picture={
-        <MaskedImage
-          isThumbnail
-          image={image}
-          masks={[{ id, rects, look: PLAIN_MASK }]}
-          size={fitInside(framedSize(image), THUMBNAIL)}
-        />
-      }
+      picture={<MaskedThumbnail image={image} />}
       onPress={() =>
         navigation.navigate('MaskEditor', { deckId, imageIds: [id] })
       }

@@ -3,8 +3,6 @@ import type { Rect } from '@/domain/masks/rect';
 import { decodeRecords, selectRecords } from '../tables';
 import type { Reader } from './reader';
 
-export const PAGE_SIZE = 24;
-
 export interface ContentCounts {
   images: number;
   basicCards: number;
@@ -38,7 +36,8 @@ export interface ListedImage extends ImageItem {
 export const listImages = async (
   sql: Reader,
   deckId: string,
-  page: number,
+  offset: number,
+  limit: number,
 ): Promise<ListedImage[]> => {
   const rows = await sql.all<Record<string, unknown>>(
     `SELECT images.*, id IN (SELECT imageId FROM drafts) AS hasDraft,
@@ -46,7 +45,7 @@ export const listImages = async (
           json_object('x', x, 'y', y, 'w', w, 'h', h)))
         FROM masks WHERE imageId = images.id) AS boxes
      FROM images WHERE deckId = ? ORDER BY position, id LIMIT ? OFFSET ?`,
-    [deckId, PAGE_SIZE, page * PAGE_SIZE],
+    [deckId, limit, offset],
   );
   return decodeRecords<'images', { hasDraft: number; boxes: string }>(
     'images',
@@ -71,12 +70,13 @@ export interface ListedCard {
 export const listBasicCards = (
   sql: Reader,
   deckId: string,
-  page: number,
+  offset: number,
+  limit: number,
 ): Promise<ListedCard[]> =>
   selectRecords(
     sql,
     'questions',
     `INDEXED BY basicCards WHERE deckId = ? AND maskId IS NULL
      ORDER BY createdAt, id LIMIT ? OFFSET ?`,
-    [deckId, PAGE_SIZE, page * PAGE_SIZE],
+    [deckId, limit, offset],
   );

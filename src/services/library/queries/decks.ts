@@ -7,8 +7,6 @@ import { dueConditions, studyableTable } from './studyable';
 
 export interface DeckSummary extends Deck {
   counts: DeckCounts;
-  /** Of the deck's first image. */
-  thumbnailUri: string | null;
 }
 
 const summarise = async (
@@ -33,19 +31,16 @@ const summarise = async (
        ${count(reviewDue)} + ${count(stepDue)} AS due,
        (SELECT count(*) FROM questions WHERE deckId = d.id
           AND suspended IN (0, 1) AND state = 'review') AS learned,
-       (SELECT count(*) FROM started WHERE deckId = d.id) AS startedToday,
-       (SELECT thumbnailUri FROM images WHERE deckId = d.id
-          ORDER BY position, id LIMIT 1) AS thumbnailUri
+       (SELECT count(*) FROM started WHERE deckId = d.id) AS startedToday
      FROM decks d ${clause}`,
     params,
   );
-  return decodeRecords<'decks', DeckCounts & Pick<DeckSummary, 'thumbnailUri'>>(
-    'decks',
-    rows,
-  ).map(({ total, fresh, due, learned, startedToday, ...deck }) => ({
-    ...deck,
-    counts: { total, fresh, due, learned, startedToday },
-  }));
+  return decodeRecords<'decks', DeckCounts>('decks', rows).map(
+    ({ total, fresh, due, learned, startedToday, ...deck }) => ({
+      ...deck,
+      counts: { total, fresh, due, learned, startedToday },
+    }),
+  );
 };
 
 /** Newest first, counted as on the day of `now`. */

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { MaskedImage } from '@/components/card/MaskedImage';
+import { fitInside } from '@/domain/masks/camera';
+import { framedSize } from '@/domain/masks/framing';
+import type { ListedImage } from '@/services/library/queries/deckContents';
+import { colors } from '@/tokens/colors';
+import { THUMBNAIL } from './ListRow';
+
+const PLAIN_MASK = { fill: colors.ink, edges: [] };
+
+interface Props {
+  image: ListedImage;
+}
+
+export const MaskedThumbnail = ({ image }: Props): ReactElement => (
+  <MaskedImage
+    isThumbnail
+    image={image}
+    masks={[{ id: image.id, rects: image.rects, look: PLAIN_MASK }]}
+    size={fitInside(framedSize(image), THUMBNAIL)}
+  />
+);
