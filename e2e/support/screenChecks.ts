@@ -3,6 +3,15 @@ import { expect, type Page } from '@playwright/test';
 
 const WIDTHS = [320, 1280, 390];
 
+// A browser has no system text size, so each size in use is doubled by rule.
+const DOUBLED_TEXT = Array.from({ length: 50 }, (_, px) =>
+  ['font-size', 'line-height'].map(
+    (rule) => `[style*="${rule}: ${px}px"] { ${rule}: ${px * 2}px !important }`,
+  ),
+)
+  .flat()
+  .join('');
+
 // Text or a control that leaves the window, other than in a sideways scroller
 // or on a zoomed picture.
 const spillingElements = (page: Page) =>
@@ -25,18 +34,24 @@ const spillingElements = (page: Page) =>
   });
 
 /**
- * Fails on sideways overflow at three widths and on a serious axe finding.
- * With SHOTS=1 it also saves a screenshot at each width, under artifacts/.
+ * Fails on sideways overflow at three widths and with text at 200%, and on a
+ * serious axe finding. With SHOTS=1 it also saves screenshots in artifacts/.
  */
 export const checkScreen = async (page: Page, name: string) => {
+  const look = async (variant: string | number) => {
+    await expect
+      .poll(() => spillingElements(page), { message: `${name}, ${variant}` })
+      .toEqual([]);
+    if (!process.env.SHOTS) return;
+    await page.waitForTimeout(400);
+    await page.screenshot({ path: `artifacts/shots/${name}-${variant}.png` });
+  };
+  const largeText = await page.addStyleTag({ content: DOUBLED_TEXT });
+  await look('large-text');
+  await largeText.evaluate((style) => style.remove());
   for (const width of WIDTHS) {
     await page.setViewportSize({ width, height: width === 320 ? 568 : 844 });
-    await expect
-      .poll(() => spillingElements(page), { message: `${name} at ${width}` })
-      .toEqual([]);
-    if (!process.env.SHOTS) continue;
-    await page.waitForTimeout(400);
-    await page.screenshot({ path: `artifacts/shots/${name}-${width}.png` });
+    await look(width);
   }
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
