@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDeviceDatabase } from '@/services/database/deviceDatabase';
 import { openLibrary } from '@/services/library/library';
 import { openDeviceFiles } from '@/services/media/deviceFiles';
+import { openDeviceNetwork } from '@/services/network/deviceNetwork';
 import type { Services } from '@/state/services';
 
 /** The one place that picks each service's implementation. */
@@ -16,5 +17,5 @@ export const createServices = async (): Promise<Services> => {
     now: () => Date.now(),
     newId: randomUUID,
   });
-  return { library };
+  return { network: openDeviceNetwork(), library };
 };

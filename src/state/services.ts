@@ -1,8 +1,10 @@
 import { createContext, useContext } from 'react';
 import type { Library } from '@/services/library/library';
+import type { Network } from '@/services/network/network';
 
 export interface Services {
   library: Library;
+  network: Network;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

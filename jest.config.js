@@ -1,0 +1,37 @@
+// Runs the phone's own files, which the browser tests never load.
+const project = (platform) => {
+  const { watchPlugins, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  const source = '\\.[jt]sx?$';
+  const [transformer, options] = preset.transform[source];
+  return {
+    ...preset,
+    roots: ['<rootDir>/src', '<rootDir>/phone'],
+    testMatch: ['**/*.phone.test.ts?(x)'],
+    transform: {
+      ...preset.transform,
+      [source]: [
+        transformer,
+        { ...options, presets: ['expo/internal/babel-preset'] },
+      ],
+    },
+    // Without this, Reanimated asks for its native half.
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/phone/support/nativeMocks.js'],
+  };
+};
+
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+};
