@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { openDeviceBilling } from '@/services/billing/deviceBilling';
 import { openDeviceDatabase } from '@/services/database/deviceDatabase';
 import { openLibrary } from '@/services/library/library';
 import { openDeviceFiles } from '@/services/media/deviceFiles';
@@ -17,5 +18,9 @@ export const createServices = async (): Promise<Services> => {
     now: () => Date.now(),
     newId: randomUUID,
   });
-  return { network: openDeviceNetwork(), library };
+  return {
+    billing: openDeviceBilling(),
+    network: openDeviceNetwork(),
+    library,
+  };
 };

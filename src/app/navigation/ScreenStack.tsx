@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { DeckDetailScreen } from '@/features/decks/screens/DeckDetailScreen';
+import { PaywallScreen } from '@/features/paywall/screens/PaywallScreen';
 import { rootNavigation } from '@/navigation/rootNavigation';
 import type { StackRoutes } from '@/navigation/routes';
 import { colors } from '@/tokens/colors';
@@ -24,6 +25,11 @@ export const ScreenStack = (): ReactElement => (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="DeckDetail" component={DeckDetailScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
     </Stack.Navigator>
   </NavigationContainer>
 );
