@@ -2,6 +2,25 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.coverslip';
 const NAVY = '#061D2A';
+const GOLD = '#D8B878';
+
+const MICROPHONE_PURPOSE =
+  'Coverslip uses the microphone when you record an answer for a card.';
+const PHOTOS_PURPOSE =
+  'Coverslip turns the photos that you pick into flashcards.';
+const TRACKING_PURPOSE =
+  'This lets us measure whether our own ads bring students to Coverslip. The app shows no ads, and your cards are never shared.';
+
+const androidWidget = (name: string, label: string, cells: number): object => ({
+  name,
+  label,
+  minWidth: `${cells * 70 - 30}dp`,
+  minHeight: '110dp',
+  targetCellWidth: cells,
+  targetCellHeight: 2,
+  // The shortest that Android allows; it is what turns the day over.
+  updatePeriodMillis: 30 * 60 * 1000,
+});
 
 const config: ExpoConfig = {
   name: 'Coverslip',
@@ -11,10 +30,93 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: NAVY,
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
-  web: { output: 'single', themeColor: NAVY },
-  plugins: [],
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Set here because the tracking plugin also asks for Android's ad id.
+    infoPlist: { NSUserTrackingUsageDescription: TRACKING_PURPOSE },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: NAVY,
+    },
+    // Libraries and the template ask for these; the app uses none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.gms.permission.AD_ID',
+    ],
+  },
+  web: { output: 'single', themeColor: NAVY, favicon: './assets/favicon.png' },
+  plugins: [
+    './plugins/withoutUnusedCapabilities',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: NAVY,
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: MICROPHONE_PURPOSE,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTOS_PURPOSE,
+        cameraPermission: false,
+        // `false` here would block recording for the whole Android app.
+        microphonePermission: MICROPHONE_PURPOSE,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: GOLD },
+    ],
+    'expo-iap',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            name: 'Countdown',
+            displayName: 'Exam countdown',
+            description: 'Days until your next exam, and what is due today.',
+            ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          androidWidget('CountdownSmall', 'Days left', 2),
+          androidWidget('CountdownMedium', 'Days left and due today', 4),
+        ],
+      },
+    ],
+  ],
 };
 
 export default config;
