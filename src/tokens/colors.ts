@@ -31,6 +31,7 @@ export const colors = {
   inkLine: 'rgba(10, 42, 59, 0.35)',
   maskPale: '#D6D7D2',
   maskSelected: 'rgba(216, 184, 120, 0.4)',
+  maskSuggested: 'rgba(216, 184, 120, 0.2)',
   white: '#FFFFFF',
 } as const;
 

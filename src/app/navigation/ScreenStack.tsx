@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { DeckDetailScreen } from '@/features/decks/screens/DeckDetailScreen';
+import { MaskEditorScreen } from '@/features/editor/screens/MaskEditorScreen';
 import { PaywallScreen } from '@/features/paywall/screens/PaywallScreen';
 import { rootNavigation } from '@/navigation/rootNavigation';
 import type { StackRoutes } from '@/navigation/routes';
@@ -25,6 +26,12 @@ export const ScreenStack = (): ReactElement => (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="DeckDetail" component={DeckDetailScreen} />
+      <Stack.Screen
+        name="MaskEditor"
+        component={MaskEditorScreen}
+        // A swipe that starts at the edge is a stroke, not a way back.
+        options={{ gestureEnabled: false, fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}

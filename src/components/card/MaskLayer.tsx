@@ -1,6 +1,14 @@
 import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { ClipPath, Defs, G, Path, Rect, Text } from 'react-native-svg';
+import Svg, {
+  Circle,
+  ClipPath,
+  Defs,
+  G,
+  Path,
+  Rect,
+  Text,
+} from 'react-native-svg';
 import type { Framing } from '@/domain/library/records';
 import { toFramedRect } from '@/domain/masks/framing';
 import {
@@ -8,20 +16,24 @@ import {
   type Size,
   subtractRects,
 } from '@/domain/masks/rect';
+import { colors } from '@/tokens/colors';
 import { fonts } from '@/tokens/type';
 import type { MaskLook, PaintedMask } from './maskLooks';
 
 const CORNER_PT = 4;
 const LABEL_PT = 14;
+const MARK_PT = 4;
 
 interface BoxProps extends Box {
   look: MaskLook;
   label: string | undefined;
+  isMarked: boolean;
   /** One screen point, in the layer's units. */
   point: number;
 }
 
-const MaskBox = memo(({ x, y, w, h, look, label, point }: BoxProps) => {
+const MaskBox = memo((props: BoxProps) => {
+  const { x, y, w, h, look, label, isMarked, point } = props;
   // Rounded only slightly: a corner must not let a letter peek out.
   const corner = Math.min(CORNER_PT * point, w / 8, h / 8);
   const fontSize = Math.min(LABEL_PT * point, h * 0.85, w * 0.9);
@@ -58,6 +70,17 @@ const MaskBox = memo(({ x, y, w, h, look, label, point }: BoxProps) => {
           {label}
         </Text>
       ) : null}
+      {isMarked ? (
+        <Circle
+          testID="answer-mark"
+          cx={x + w}
+          cy={y}
+          r={MARK_PT * point}
+          fill={colors.gold}
+          stroke={colors.ink}
+          strokeWidth={1.5 * point}
+        />
+      ) : null}
     </>
   );
 });
@@ -81,13 +104,20 @@ export const MaskLayer = ({
     const { x, y, w, h } = toFramedRect(rect, framing);
     return { x: x * width, y: y * height, w: w * width, h: h * height };
   };
-  const paint = ({ id, rects, look, label }: PaintedMask): ReactElement[] =>
+  const paint = ({
+    id,
+    rects,
+    look,
+    label,
+    isMarked,
+  }: PaintedMask): ReactElement[] =>
     rects.map((rect, part) => (
       <MaskBox
         key={`${id}-${part}`}
         {...place(rect)}
         look={look}
         label={label}
+        isMarked={part === 0 && isMarked === true}
         point={1 / zoom}
       />
     ));

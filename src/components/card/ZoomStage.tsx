@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors } from '@/tokens/colors';
 import { radius } from '@/tokens/scales';
+import { useBrowserInput } from './useBrowserInput';
 import type { StageControl } from './useStage';
 import { type Finger, useStageGesture } from './useStageGesture';
 
@@ -27,6 +28,8 @@ export const ZoomStage = ({
 }: Props): ReactElement => {
   const { camera, sizes, onLayout } = control;
   const gesture = useStageGesture(control, finger);
+  const surface = useRef<View>(null);
+  useBrowserInput(surface, control);
   const placement = useAnimatedStyle(() => {
     const { x, y, zoom } = camera.get();
     return {
@@ -34,7 +37,12 @@ export const ZoomStage = ({
     };
   });
   return (
-    <View testID="zoom-stage" style={[styles.card, style]} onLayout={onLayout}>
+    <View
+      ref={surface}
+      testID="zoom-stage"
+      style={[styles.card, style]}
+      onLayout={onLayout}
+    >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={[styles.picture, sizes.picture, placement]}>

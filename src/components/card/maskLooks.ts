@@ -42,4 +42,6 @@ export interface PaintedMask {
   look: MaskLook;
   /** A number or "?", drawn in the middle of each box. */
   label?: string;
+  /** A dot on its corner, for a mask that has an answer. */
+  isMarked?: boolean;
 }

@@ -1,5 +1,5 @@
 import { clamp } from '@/utils/clamp';
-import type { Point, Size } from './rect';
+import type { Point, Rect, Size } from './rect';
 
 export const MAX_ZOOM = 8;
 // How far a zoomed picture may pan past the edge, clear of system gestures.
@@ -80,5 +80,22 @@ export const toPicturePoint = (
   return {
     x: (point.x - camera.x) / (picture.width * camera.zoom),
     y: (point.y - camera.y) / (picture.height * camera.zoom),
+  };
+};
+
+/** From fractions of the shown picture to a box on the stage. */
+export const toStageRect = (
+  rect: Rect,
+  camera: Camera,
+  picture: Size,
+): Rect => {
+  'worklet';
+  const width = picture.width * camera.zoom;
+  const height = picture.height * camera.zoom;
+  return {
+    x: camera.x + rect.x * width,
+    y: camera.y + rect.y * height,
+    w: rect.w * width,
+    h: rect.h * height,
   };
 };

@@ -26,6 +26,26 @@ export const rectBetween = (a: Point, b: Point): Rect => {
   };
 };
 
+// Far below a pixel, and far above what turning a box there and back loses.
+const ROUNDING = 1e-9;
+
+export const isSameRect = (a: Rect, b: Rect): boolean =>
+  Math.abs(a.x - b.x) < ROUNDING &&
+  Math.abs(a.y - b.y) < ROUNDING &&
+  Math.abs(a.w - b.w) < ROUNDING &&
+  Math.abs(a.h - b.h) < ROUNDING;
+
+export const centreOf = ({ x, y, w, h }: Rect): Point => {
+  'worklet';
+  return { x: x + w / 2, y: y + h / 2 };
+};
+
+/** How much of `rect` lies under `other`, from 0 to 1. */
+export const shareUnder = (rect: Rect, other: Rect): number => {
+  const common = intersection(rect, other);
+  return common ? (common.w * common.h) / (rect.w * rect.h) : 0;
+};
+
 export const boundingRect = (rects: readonly Rect[]): Rect =>
   rectBetween(
     {

@@ -1,0 +1,92 @@
+import { type ReactElement, useEffect, useLayoutEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { MaskedImage } from '@/components/card/MaskedImage';
+import type { StageControl } from '@/components/card/useStage';
+import { ZoomStage } from '@/components/card/ZoomStage';
+import { countOf } from '@/utils/countOf';
+import type { Editor } from '../hooks/useEditor';
+import { heldRect, shownFraming } from '../session/tools';
+import { LiveBoxes } from './LiveBoxes';
+import { Loupe } from './Loupe';
+import { paintEditor } from './paintEditor';
+import { useDrawingFinger } from './useDrawingFinger';
+import { useFingerResults } from './useFingerResults';
+import { useLiveMarks } from './useLiveMarks';
+import { ZoomPad } from './ZoomPad';
+
+interface Props {
+  editor: Editor;
+  control: StageControl;
+  hidesOthers: boolean;
+}
+
+export const EditorCanvas = ({
+  editor: { session, drawing, view, answeredIds },
+  control,
+  hidesOthers,
+}: Props): ReactElement => {
+  const { image, markup, mode, isPeeking } = useStore(session.store);
+  const { picture } = control.sizes;
+  const isCropping = mode.kind === 'cropping';
+  const isLookingOnly = mode.kind === 'previewing' || mode.kind === 'joining';
+  const marks = useLiveMarks();
+  const finger = useDrawingFinger(
+    control,
+    marks,
+    isCropping || isLookingOnly ? 'pans' : 'draws',
+    useFingerResults(session, drawing, picture, marks),
+  );
+
+  const held = useMemo(() => heldRect({ markup, mode }), [markup, mode]);
+  useLayoutEffect(() => marks.held.set(held), [marks, held]);
+  useEffect(() => {
+    if (held) view.bringIntoView(held);
+  }, [view, held]);
+
+  // Covers are painted with the masks here, since they too can be peeked under.
+  const { crop, rotation } = shownFraming({ markup, mode });
+  const bareImage = useMemo(
+    () => ({ ...image, crop, rotation, covers: [] }),
+    [image, crop, rotation],
+  );
+  const masks = useMemo(
+    () => paintEditor({ markup, mode, isPeeking, answeredIds, hidesOthers }),
+    [markup, mode, isPeeking, answeredIds, hidesOthers],
+  );
+
+  return (
+    <ZoomStage
+      control={control}
+      finger={finger}
+      overlay={
+        picture.width > 0 ? (
+          <>
+            <LiveBoxes
+              control={control}
+              marks={marks}
+              isCropping={isCropping}
+            />
+            {control.zoom > 1 ? (
+              <ZoomPad control={control} view={view} />
+            ) : null}
+            <Loupe
+              image={bareImage}
+              camera={control.camera}
+              sizes={control.sizes}
+              marks={marks}
+            />
+          </>
+        ) : null
+      }
+    >
+      <MaskedImage
+        testID="mask-canvas"
+        description={`Image with ${countOf(markup.masks.length, 'mask')}`}
+        image={bareImage}
+        masks={masks}
+        size={picture}
+        zoom={control.zoom}
+      />
+    </ZoomStage>
+  );
+};

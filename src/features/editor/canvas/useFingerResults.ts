@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+import { withTiming } from 'react-native-reanimated';
+import {
+  framedSize,
+  toFramedRect,
+  toStoredPoint,
+} from '@/domain/masks/framing';
+import type { Size } from '@/domain/masks/rect';
+import { usePreferences } from '@/state/preferences';
+import { feel } from '@/utils/haptics';
+import type { Drawing } from '../session/drawing';
+import type { ImageSession } from '../session/imageSession';
+import { tapImage } from '../session/tap';
+import { heldRect, placeHeld, shownFraming } from '../session/tools';
+import type { FingerResults } from './useDrawingFinger';
+import type { LiveMarks } from './useLiveMarks';
+
+const SETTLE_MS = 320;
+
+/** Turns what a finger did on the shown picture into edits of the image. */
+export const useFingerResults = (
+  session: ImageSession,
+  drawing: Drawing,
+  picture: Size,
+  { held, settling, progress }: LiveMarks,
+): FingerResults =>
+  useMemo(() => {
+    const view = (zoom: number) => {
+      const state = session.store.getState();
+      const { width, height } = state.image;
+      const framing = shownFraming(state);
+      const scale =
+        (picture.width * zoom) /
+        framedSize({ width, height, ...framing }).width;
+      return {
+        framing,
+        shown: { width: width * scale, height: height * scale },
+      };
+    };
+    return {
+      onTap: (at, zoom) => {
+        const { framing, shown } = view(zoom);
+        const before = session.store.getState();
+        tapImage(session, toStoredPoint(at, framing), shown).catch(
+          session.showProblem,
+        );
+        if (session.store.getState().markup !== before.markup) feel('tick');
+      },
+      onStroke: (from, to, zoom) => {
+        const { framing, shown } = view(zoom);
+        const mask = drawing.draw(
+          {
+            from: toStoredPoint(from, framing),
+            to: toStoredPoint(to, framing),
+            ptPerImageWidth: shown.width,
+          },
+          usePreferences.getState().fitsSwipes,
+        );
+        const band = settling.get()?.from;
+        if (!mask || !band) return settling.set(null);
+        feel('tick');
+        settling.set({ from: band, to: toFramedRect(mask, framing) });
+        progress.set(withTiming(1, { duration: SETTLE_MS }));
+      },
+      onPlace: (rect) => {
+        placeHeld(session, rect);
+        held.set(heldRect(session.store.getState()));
+      },
+    };
+  }, [session, drawing, picture, held, settling, progress]);

@@ -1,0 +1,47 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
+import { useStore } from 'zustand';
+import { colors } from '@/tokens/colors';
+import { countOf } from '@/utils/countOf';
+import { boxName, chosenBox, type EditorState } from '../session/editorState';
+import type { ImageSession } from '../session/imageSession';
+import { heldRect } from '../session/tools';
+
+const percent = (share: number): string => `${Math.round(share * 100)}%`;
+
+const describe = (state: EditorState): string => {
+  const box = chosenBox(state);
+  const rect = heldRect(state);
+  if (!rect) return `${countOf(state.markup.masks.length, 'mask')} drawn`;
+  const name = box ? boxName(state.markup, box) : 'Crop';
+  return `${name} selected: ${percent(rect.x)} across, ${percent(rect.y)} down, ${percent(rect.w)} wide, ${percent(rect.h)} tall`;
+};
+
+interface Props {
+  session: ImageSession;
+}
+
+/** Tells a screen reader what the picture shows after each change. */
+export const Announcer = ({ session }: Props): ReactElement => {
+  const words = useStore(session.store, describe);
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(words);
+  }, [words]);
+  return (
+    <Text role="status" aria-live="polite" style={styles.unseen}>
+      {words}
+    </Text>
+  );
+};
+
+const styles = StyleSheet.create({
+  unseen: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    color: colors.clear,
+  },
+});

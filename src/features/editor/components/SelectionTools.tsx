@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '@/components/ui/AppText';
+import { PillButton } from '@/components/ui/PillButton';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Tappable } from '@/components/ui/Tappable';
+import type { BoxRef } from '@/domain/masks/boxes';
+import { useAction } from '@/hooks/useAction';
+import { space } from '@/tokens/scales';
+import type { Editor } from '../hooks/useEditor';
+import { boxName } from '../session/editorState';
+import { remove, selectNext } from '../session/tools';
+import { MoreButton } from './MoreButton';
+import { ToolPill } from './ToolPill';
+
+export const SelectionTools = ({
+  session,
+  answeredIds,
+  box,
+}: Editor & { box: BoxRef }): ReactElement => {
+  const navigation = useNavigation();
+  const name = useStore(session.store, ({ markup }) => boxName(markup, box));
+  const { maskId } = box;
+  const hasAnswer = maskId !== null && answeredIds.includes(maskId);
+  const deletion = useAction(() => remove(session, box));
+  const answer = useAction(async (questionId: string) => {
+    await session.flush();
+    const { id: imageId, deckId } = session.store.getState().image;
+    navigation.navigate('AnswerEditor', { deckId, questionId, imageId });
+  });
+  return (
+    <ToolPill
+      lead={
+        <Tappable
+          aria-label={`${name}${hasAnswer ? ', has an answer' : ''}. Select the next`}
+          style={styles.name}
+          onPress={() => selectNext(session)}
+        >
+          <AppText kind="action">{name}</AppText>
+        </Tappable>
+      }
+    >
+      {maskId === null ? null : (
+        <PillButton
+          label="Answer"
+          icon={hasAnswer ? MessageSquareText : MessageSquarePlus}
+          tone="chosen"
+          size="small"
+          onPress={() => answer.run(maskId)}
+        />
+      )}
+      <RoundButton
+        icon={Trash}
+        label="Delete"
+        color="danger"
+        onPress={() => deletion.run()}
+      />
+      <MoreButton session={session} />
+    </ToolPill>
+  );
+};
+
+const styles = StyleSheet.create({
+  name: { justifyContent: 'center', paddingLeft: space.md },
+});

@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { PillButton } from '@/components/ui/PillButton';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { openLabels } from '@/domain/masks/boxes';
+import { type Rect, WHOLE_IMAGE } from '@/domain/masks/rect';
+import { useAction } from '@/hooks/useAction';
+import { countOf } from '@/utils/countOf';
+import { feel } from '@/utils/haptics';
+import type { Editor } from '../hooks/useEditor';
+import { DRAWING, type Mode } from '../session/editorState';
+import { finishCrop, join } from '../session/tools';
+import { DrawingTools } from './DrawingTools';
+import { NudgeTools } from './NudgeTools';
+import { SelectionTools } from './SelectionTools';
+import { ToolPill } from './ToolPill';
+
+const describeLabels = (labels: Rect[] | null, open: number): string => {
+  if (!labels) return 'Finding labels…';
+  if (labels.length === 0) return 'No labels found. Swipe or drag instead.';
+  if (open === 0) return 'All masked. Tap a wrong one to take it away.';
+  return `${countOf(open, 'label')}. Tap to accept.`;
+};
+
+/** The tools for what the student is doing now. */
+export const Toolbar = (editor: Editor): ReactElement => {
+  const { session, drawing } = editor;
+  const { mode, markup } = useStore(session.store);
+  const joining = useAction(() => join(session));
+  const cropping = useAction(() => finishCrop(session));
+  const exit = (label: 'Done' | 'Cancel', next: Mode): ReactElement => (
+    <RoundButton
+      icon={label === 'Done' ? Check : X}
+      label={label}
+      color="text"
+      onPress={() => session.setMode(next)}
+    />
+  );
+  const main = (label: string, onPress: () => unknown): ReactElement => (
+    <PillButton label={label} tone="chosen" size="small" onPress={onPress} />
+  );
+
+  switch (mode.kind) {
+    case 'drawing':
+      return <DrawingTools {...editor} />;
+    case 'selected':
+      return <SelectionTools {...editor} box={mode.box} />;
+    case 'nudging':
+      return <NudgeTools {...editor} box={mode.box} />;
+    case 'joining':
+      return (
+        <ToolPill lead="Tap the mask to join">
+          {main('Join nearest', () => joining.run())}
+          {exit('Cancel', { kind: 'selected', box: mode.box })}
+        </ToolPill>
+      );
+    case 'previewing':
+      return (
+        <ToolPill lead="As it will be asked">
+          {main(mode.isRevealed ? 'Hide' : 'Reveal', () =>
+            session.setMode({ ...mode, isRevealed: !mode.isRevealed }),
+          )}
+          {exit('Done', { kind: 'selected', box: mode.box })}
+        </ToolPill>
+      );
+    case 'cropping':
+      return (
+        <ToolPill
+          lead={
+            <PillButton
+              label="Whole image"
+              tone="bare"
+              size="small"
+              onPress={() => session.setMode({ ...mode, crop: WHOLE_IMAGE })}
+            />
+          }
+        >
+          {main('Apply crop', () => cropping.run())}
+          {exit('Cancel', DRAWING)}
+        </ToolPill>
+      );
+    case 'finding': {
+      const open = openLabels(mode.labels ?? [], markup);
+      const acceptAll = (): void => {
+        feel('tick');
+        drawing.acceptLabels(open);
+      };
+      return (
+        <ToolPill lead={describeLabels(mode.labels, open.length)}>
+          {open.length > 0 ? main('Accept all', acceptAll) : null}
+          {exit('Done', DRAWING)}
+        </ToolPill>
+      );
+    }
+  }
+};

@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { isEmptyDraft } from '@/domain/masks/draft';
+import { DRAWING } from '../session/editorState';
+import type { ImageSession } from '../session/imageSession';
+
+/**
+ * Android takes a stroke from either side edge for Back. So Back first closes
+ * the tool in hand, and asks before it leaves unsaved masks.
+ */
+export const useBackGuard = (session: ImageSession): void => {
+  const navigation = useNavigation();
+  usePreventRemove(true, async ({ data: { action } }) => {
+    const { mode, isMenuOpen, history, isDeleted } = session.store.getState();
+    if (action.type === 'GO_BACK' && !isDeleted) {
+      if (isMenuOpen || mode.kind !== 'drawing')
+        return session.setMode(DRAWING);
+      const mayLeave =
+        isEmptyDraft(history.present) ||
+        (await session.confirm({
+          title: 'Leave the editor?',
+          message: 'Your changes are kept as a draft until you save them.',
+          confirmLabel: 'Leave',
+          cancelLabel: 'Keep drawing',
+        }));
+      if (!mayLeave) return;
+    }
+    navigation.dispatch(action);
+  });
+};

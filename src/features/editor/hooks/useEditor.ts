@@ -1,0 +1,42 @@
+import { useEffect, useMemo } from 'react';
+import type { StageControl } from '@/components/card/useStage';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
+import { loadMaskStakes } from '@/services/library/queries/maskStakes';
+import { type EditorView, useView } from '../canvas/useView';
+import { type Drawing, startDrawing } from '../session/drawing';
+import type { ImageSession } from '../session/imageSession';
+
+/** What the canvas, the tools and the keys share while an image is open. */
+export interface Editor {
+  session: ImageSession;
+  drawing: Drawing;
+  view: EditorView;
+  answeredIds: readonly string[];
+}
+
+const NONE: readonly string[] = [];
+
+export const useEditor = (
+  session: ImageSession,
+  control: StageControl,
+): Editor => {
+  const imageId = session.store.getState().image.id;
+  const drawing = useMemo(() => startDrawing(session), [session]);
+  const view = useView(control);
+  const stakes = useLibraryQuery(
+    ['maskStakes', imageId],
+    (sql) => loadMaskStakes(sql, imageId),
+    0,
+  );
+
+  useEffect(
+    () =>
+      session.library.subscribe((kinds) => {
+        if (!kinds.has('masks') && !kinds.has('images')) return;
+        session.refresh().catch(session.showProblem);
+      }),
+    [session],
+  );
+
+  return { session, drawing, view, answeredIds: stakes.data?.answered ?? NONE };
+};

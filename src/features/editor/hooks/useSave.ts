@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { type Action, useAction } from '@/hooks/useAction';
+import { loadUsage } from '@/services/library/queries/usage';
+import { feel } from '@/utils/haptics';
+import type { ImageSession } from '../session/imageSession';
+import { finishCrop } from '../session/tools';
+
+/** A save past the free limit opens the Paywall, and goes on after a purchase. */
+export const useSave = (
+  session: ImageSession,
+  onSaved: () => Promise<void> | void,
+): Action<[]> => {
+  const navigation = useNavigation();
+  const awaitsPurchase = useRef(false);
+
+  const save = useAction(async () => {
+    if (!(await finishCrop(session))) return;
+    if ((await session.save()) === 'saved') {
+      feel('success');
+      return onSaved();
+    }
+    awaitsPurchase.current = true;
+    navigation.navigate('Paywall', { reason: 'questions' });
+  });
+
+  const resume = useEffectEvent(async () => {
+    if (!awaitsPurchase.current) return;
+    awaitsPurchase.current = false;
+    if ((await session.library.read(loadUsage)).isPro) await save.run();
+  });
+  useEffect(
+    () =>
+      navigation.addListener('focus', () =>
+        resume().catch(session.showProblem),
+      ),
+    [navigation, session],
+  );
+
+  return save;
+};

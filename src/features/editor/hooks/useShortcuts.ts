@@ -1,0 +1,55 @@
+import type { Point } from '@/domain/masks/rect';
+import { chosenBox, DRAWING } from '../session/editorState';
+import * as tools from '../session/tools';
+import type { Editor } from './useEditor';
+import { type KeyPress, useKeys } from './useKeys';
+
+const ARROWS: Record<string, Point> = {
+  ArrowLeft: { x: -1, y: 0 },
+  ArrowRight: { x: 1, y: 0 },
+  ArrowUp: { x: 0, y: -1 },
+  ArrowDown: { x: 0, y: 1 },
+};
+
+const actionFor = (
+  { session, view }: Editor,
+  { key, shiftKey, isCommand }: KeyPress,
+): (() => unknown) | undefined => {
+  const state = session.store.getState();
+  const box = chosenBox(state);
+  const letter = key.toLowerCase();
+  if (isCommand) {
+    if (letter === 'd' && box) return () => tools.duplicate(session, box);
+    if (letter !== 'z' && letter !== 'y') return undefined;
+    const way = shiftKey || letter === 'y' ? 'redo' : 'undo';
+    return () => tools.travel(session, way);
+  }
+  const direction = ARROWS[key];
+  if (direction) {
+    if (!tools.heldRect(state)) return () => view.pan(direction);
+    const how = shiftKey ? 'resize' : 'move';
+    return () => tools.nudge(session, how, view.step(direction));
+  }
+  const remove =
+    box && (() => tools.remove(session, box).catch(session.showProblem));
+  const isCropping = state.mode.kind === 'cropping';
+  const actions: Record<string, (() => unknown) | undefined> = {
+    n: isCropping ? undefined : () => tools.addBox(session, view.middleBox()),
+    ']': () => tools.selectNext(session),
+    '[': () => tools.selectNext(session, -1),
+    '+': () => view.zoomBy(2),
+    '=': () => view.zoomBy(2),
+    '-': () => view.zoomBy(1 / 2),
+    escape: () => session.setMode(DRAWING),
+    delete: remove,
+    backspace: remove,
+  };
+  return actions[letter];
+};
+
+export const useShortcuts = (editor: Editor): void =>
+  useKeys((press) => {
+    const action = actionFor(editor, press);
+    action?.();
+    return action !== undefined;
+  });

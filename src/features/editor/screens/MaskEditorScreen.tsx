@@ -1,0 +1,105 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactElement, useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { Failure } from '@/components/ui/Failure';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { PillButton } from '@/components/ui/PillButton';
+import { TopBar } from '@/components/ui/TopBar';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
+import type { ScreenProps } from '@/navigation/routes';
+import { findRecord } from '@/services/library/tables';
+import { EditorHeader } from '../components/EditorHeader';
+import { SaveBar } from '../components/SaveBar';
+import { Workbench } from '../components/Workbench';
+import { useBackGuard } from '../hooks/useBackGuard';
+import { useBatch } from '../hooks/useBatch';
+import type { BatchPlace } from '../session/batch';
+
+interface OpenProps {
+  place: BatchPlace;
+  open: (index: number) => Promise<void>;
+  leave: () => void;
+}
+
+const OpenEditor = ({ place, open, leave }: OpenProps): ReactElement => {
+  const { session, index, imageIds } = place;
+  const { id, deckId } = session.store.getState().image;
+  const { data: deck } = useLibraryQuery(['deckRecord', deckId], (sql) =>
+    findRecord(sql, 'decks', deckId),
+  );
+  useBackGuard(session);
+
+  const isDeleted = useStore(session.store, (state) => state.isDeleted);
+  useEffect(() => {
+    if (isDeleted) void open(index);
+  }, [isDeleted, open, index]);
+
+  const goTo = async (next: number): Promise<void> =>
+    next < imageIds.length ? open(next) : leave();
+
+  return (
+    <Page
+      wide
+      scrolls={false}
+      header={
+        <EditorHeader
+          place={place}
+          deckName={deck?.name}
+          goTo={open}
+          onClose={leave}
+        />
+      }
+    >
+      <Workbench
+        key={id}
+        session={session}
+        hidesOthers={deck?.hideOthers ?? false}
+      >
+        <SaveBar place={place} goTo={goTo} />
+      </Workbench>
+    </Page>
+  );
+};
+
+const BatchEditor = ({
+  navigation,
+  route: { params },
+}: ScreenProps<'MaskEditor'>): ReactElement => {
+  const { state, goTo } = useBatch(params);
+  const { deckId } = params;
+  const leave = useCallback(
+    () => navigation.popTo('DeckDetail', { deckId }),
+    [navigation, deckId],
+  );
+  if (state.kind === 'open') {
+    return <OpenEditor place={state} open={goTo} leave={leave} />;
+  }
+  if (state.kind === 'loading') return <Page />;
+  return (
+    <Page header={<TopBar title="Draw masks" onBack={leave} />}>
+      {state.kind === 'failed' ? (
+        <Failure
+          title="The image did not open"
+          error={state.error}
+          onAction={() => goTo(0)}
+        />
+      ) : (
+        <Notice
+          icon={ImageOff}
+          title="No images to mask"
+          message="They have all been saved or deleted."
+        >
+          <PillButton label="Go to the deck" onPress={leave} />
+        </Notice>
+      )}
+    </Page>
+  );
+};
+
+/** Other images make another batch, with nothing of this one left over. */
+export const MaskEditorScreen = (
+  props: ScreenProps<'MaskEditor'>,
+): ReactElement => (
+  <BatchEditor key={JSON.stringify(props.route.params)} {...props} />
+);
