@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
 import { useLibraryUpkeep } from './useLibraryUpkeep';
+import { useMeasurement } from './useMeasurement';
+import { useReminderUpkeep } from './useReminderUpkeep';
 import { useUnlockUpkeep } from './useUnlockUpkeep';
+import { useWidgetUpkeep } from './useWidgetUpkeep';
 
 /** What runs for as long as the app does, whichever screen is open. */
 export const BackgroundTasks = (): ReactNode => {
   useLibraryUpkeep();
+  useMeasurement();
+  useReminderUpkeep();
+  useWidgetUpkeep();
   useUnlockUpkeep();
   return null;
 };

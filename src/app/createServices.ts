@@ -1,10 +1,16 @@
 import { randomUUID } from 'expo-crypto';
+import { gateAnalytics } from '@/services/analytics/analytics';
+import { eventSink } from '@/services/analytics/eventSink';
 import { openDeviceBilling } from '@/services/billing/deviceBilling';
 import { openDeviceDatabase } from '@/services/database/deviceDatabase';
 import { openLibrary } from '@/services/library/library';
 import { openDeviceFiles } from '@/services/media/deviceFiles';
 import { openDeviceNetwork } from '@/services/network/deviceNetwork';
+import { deviceReminder } from '@/services/reminder/deviceReminder';
+import { systemTracking } from '@/services/tracking/systemTracking';
+import { deviceWidgets } from '@/services/widgets/deviceWidgets';
 import type { Services } from '@/state/services';
+import { isTrackingAllowed } from '@/state/trackingConsent';
 
 /** The one place that picks each service's implementation. */
 export const createServices = async (): Promise<Services> => {
@@ -19,6 +25,13 @@ export const createServices = async (): Promise<Services> => {
     newId: randomUUID,
   });
   return {
+    analytics: gateAnalytics(
+      () => isTrackingAllowed(systemTracking),
+      eventSink,
+    ),
+    systemTracking,
+    reminder: deviceReminder,
+    widgets: deviceWidgets,
     billing: openDeviceBilling(),
     network: openDeviceNetwork(),
     library,

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { TrackingConsent } from '@/services/tracking/tracking';
 
 export interface Preferences {
-  trackingConsent: 'unknown' | 'allowed' | 'denied';
+  trackingConsent: TrackingConsent;
   /** "HH:MM" on a 24-hour clock. */
   reminderTime: string | null;
   fitsSwipes: boolean;

@@ -1,11 +1,19 @@
 import { createContext, useContext } from 'react';
+import type { Analytics } from '@/services/analytics/analytics';
 import type { Billing } from '@/services/billing/billing';
 import type { Library } from '@/services/library/library';
 import type { Network } from '@/services/network/network';
+import type { Reminder } from '@/services/reminder/reminder';
+import type { SystemTracking } from '@/services/tracking/tracking';
+import type { Widgets } from '@/services/widgets/widgets';
 
 export interface Services {
   library: Library;
   network: Network;
+  analytics: Analytics;
+  systemTracking: SystemTracking | null;
+  reminder: Reminder;
+  widgets: Widgets | null;
   billing: Billing;
 }
 

@@ -69,7 +69,10 @@ export const usePurchase = (): Purchase => {
     setOutcomeNote(null);
     try {
       const run = chosen === 'buy' ? buyUnlock : restoreUnlock;
-      setOutcomeNote(OUTCOME_NOTES[await run(services)]);
+      const outcome = await run(services);
+      setOutcomeNote(OUTCOME_NOTES[outcome]);
+      if (chosen === 'buy' && outcome === 'unlocked')
+        void services.analytics.record('purchase');
     } catch (error) {
       feel('error');
       // The standing note says it, and goes when the connection is back.

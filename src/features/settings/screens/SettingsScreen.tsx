@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
 import { Page } from '@/components/ui/Page';
 import { TopBar } from '@/components/ui/TopBar';
+import { useUsage } from '@/hooks/useUsage';
+import { ReminderSettings } from '../components/ReminderSettings';
+import { StorageSummary } from '../components/StorageSummary';
+import { TierSettings } from '../components/TierSettings';
+import { TrackingSettings } from '../components/TrackingSettings';
+import { SyncSettings } from '../sync/SyncSettings';
 
-export const SettingsScreen = (): ReactElement => (
-  <Page header={<TopBar large title="Settings" />} />
-);
+export const SettingsScreen = (): ReactElement => {
+  const usage = useUsage();
+  return (
+    <Page header={<TopBar large title="Settings" />}>
+      {usage ? <TierSettings usage={usage} /> : null}
+      <SyncSettings />
+      <ReminderSettings />
+      <TrackingSettings />
+      {usage ? <StorageSummary questions={usage.total} /> : null}
+    </Page>
+  );
+};

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useOnReturn } from '@/hooks/useOnReturn';
+import { usePreferences } from '@/state/preferences';
+import { showProblem } from '@/state/prompts';
+import { useServices } from '@/state/services';
+import { oneAtATime } from '@/utils/oneAtATime';
+
+interface ReminderControls {
+  time: string | null;
+  /** The student wants a reminder that the system will not show. */
+  isBlocked: boolean;
+  change(time: string | null): Promise<void>;
+}
+
+const inTurn = oneAtATime();
+
+export const useReminder = (): ReminderControls => {
+  const { reminder } = useServices();
+  const time = usePreferences(({ reminderTime }) => reminderTime);
+  const [isBlocked, setIsBlocked] = useState(false);
+
+  // The wish is kept when blocked, so that allowing it later is enough.
+  const apply = async (
+    reminderTime: string | null,
+    permit: () => Promise<boolean>,
+  ): Promise<void> => {
+    const isRefused = reminderTime !== null && !(await permit());
+    await reminder.setTime(isRefused ? null : reminderTime);
+    usePreferences.setState({ reminderTime });
+    setIsBlocked(isRefused);
+  };
+
+  useOnReturn(() =>
+    inTurn(async () => {
+      const { reminderTime } = usePreferences.getState();
+      if (reminderTime !== null)
+        await apply(reminderTime, reminder.isPermitted);
+    }),
+  );
+
+  return {
+    time,
+    isBlocked,
+    change: (next) =>
+      inTurn(() => apply(next, reminder.askPermission)).catch(showProblem),
+  };
+};

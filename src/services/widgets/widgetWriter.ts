@@ -1,0 +1,45 @@
+import type { LibraryReader } from '@/services/library/queries/reader';
+import { oneAtATime } from '@/utils/oneAtATime';
+import { loadTimeline } from './loadTimeline';
+import type { Widgets } from './widgets';
+
+const QUIET_MS = 2000;
+
+export interface WidgetWriter {
+  /** Writes once changes have paused, unless `isBusy` says to hold off. */
+  noteChange(): void;
+  /** Writes now, if anything has changed. */
+  flush(): Promise<void>;
+}
+
+export const createWidgetWriter = (
+  library: LibraryReader,
+  widgets: Widgets,
+  isBusy: () => boolean,
+): WidgetWriter => {
+  const inTurn = oneAtATime();
+  let isStale = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const flush = (): Promise<void> =>
+    inTurn(async () => {
+      clearTimeout(timer);
+      if (!isStale) return;
+      isStale = false;
+      try {
+        await widgets.show(await loadTimeline(library));
+      } catch {
+        // Nothing for the student to do; the next flush tries again.
+        isStale = true;
+      }
+    });
+
+  return {
+    flush,
+    noteChange: () => {
+      isStale = true;
+      clearTimeout(timer);
+      timer = setTimeout(() => isBusy() || flush(), QUIET_MS);
+    },
+  };
+};
