@@ -1,9 +1,8 @@
 import type { Deck } from '@/domain/library/records';
-import { localDay, localMidnight, nextMidnight } from '@/domain/schedule/day';
 import type { DeckCounts } from '@/domain/schedule/workload';
 import { decodeRecords } from '../tables';
 import type { Reader } from './reader';
-import { dueConditions, studyableTable } from './studyable';
+import { dueConditions, startedTodayTable, studyableTable } from './studyable';
 
 export interface DeckSummary extends Deck {
   counts: DeckCounts;
@@ -19,12 +18,7 @@ const summarise = async (
   const count = (condition: string): string =>
     `(SELECT count(*) FROM studyable q WHERE ${inDeck} AND ${condition})`;
   const rows = await sql.all<Record<string, unknown>>(
-    `WITH ${await studyableTable(sql)},
-     started AS MATERIALIZED (
-       SELECT deckId FROM questions WHERE id IN (
-         SELECT questionId FROM reviewLogs WHERE prevState = 'new'
-           AND reviewedAt >= ${localMidnight(localDay(now))}
-           AND reviewedAt < ${nextMidnight(now)}))
+    `WITH ${await studyableTable(sql)}, ${startedTodayTable(now)}
      SELECT d.*,
        (SELECT count(*) FROM questions WHERE deckId = d.id) AS total,
        ${count("q.state = 'new'")} AS fresh,

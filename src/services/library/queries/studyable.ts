@@ -1,5 +1,5 @@
 import { FREE_QUESTIONS } from '@/domain/quota/quota';
-import { localDay, nextMidnight } from '@/domain/schedule/day';
+import { localDay, localMidnight, nextMidnight } from '@/domain/schedule/day';
 import type { Reader } from './reader';
 
 /**
@@ -33,3 +33,11 @@ export const dueConditions = (
       AND q.due < ${nextMidnight(now)}`,
   };
 };
+
+/** A common table `started`: the deck of each question first graded today. */
+export const startedTodayTable = (now: number): string =>
+  `started AS MATERIALIZED (
+    SELECT deckId FROM questions WHERE id IN (
+      SELECT questionId FROM reviewLogs WHERE prevState = 'new'
+        AND reviewedAt >= ${localMidnight(localDay(now))}
+        AND reviewedAt < ${nextMidnight(now)}))`;

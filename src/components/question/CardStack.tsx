@@ -1,0 +1,90 @@
+import { type ReactElement, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AnswerPanel } from '@/components/answer/AnswerPanel';
+import { hasContent } from '@/domain/library/sideContent';
+import type { AskedCard } from '@/domain/study/askedCard';
+import { space } from '@/tokens/scales';
+import type { Asking } from './asking';
+import { BasicFace } from './BasicFace';
+import { ExtrasSlot } from './ExtrasSlot';
+import { PictureFace } from './PictureFace';
+import type { OnSwipe } from './useSwipe';
+
+interface Props {
+  asking: Asking;
+  hideOthers: boolean;
+  onSwipe: OnSwipe | undefined;
+}
+
+/**
+ * The asked card, with the next one laid out and loaded unseen. Each has views
+ * of its own, so one card's picture is never under another's masks.
+ */
+export const CardStack = ({
+  asking,
+  hideOthers,
+  onSwipe,
+}: Props): ReactElement => {
+  const { card, turn, isMuted, isActive } = asking;
+  const ahead = useDeferredValue(asking.nextCard);
+  const isAheadOwn = ahead?.picture && ahead.question.id !== card?.question.id;
+
+  const layer = ({ question, picture, answer }: AskedCard): ReactElement => {
+    const isShown = question.id === card?.question.id;
+    const isRevealed = isShown && asking.isRevealed;
+    const swipe = { turn, onSwipe: isRevealed ? onSwipe : undefined };
+    return (
+      <View
+        key={question.id}
+        testID={isShown ? 'asked-card' : undefined}
+        nativeID={question.id}
+        aria-hidden={!isShown}
+        style={[styles.layer, !isShown && styles.unseen]}
+      >
+        {picture ? (
+          <PictureFace
+            picture={picture}
+            askedId={question.id}
+            isShown={isShown}
+            isRevealed={isRevealed}
+            hideOthers={hideOthers}
+            {...swipe}
+          />
+        ) : null}
+        {question.front ? (
+          <BasicFace
+            front={question.front}
+            autoplays={!isMuted && !isRevealed}
+            isActive={isActive}
+            {...swipe}
+          />
+        ) : null}
+        {hasContent(answer) ? (
+          <ExtrasSlot content={answer}>
+            {isRevealed ? (
+              <AnswerPanel
+                content={answer}
+                autoplays={!isMuted}
+                isActive={isActive}
+              />
+            ) : null}
+          </ExtrasSlot>
+        ) : null}
+      </View>
+    );
+  };
+
+  return (
+    <View style={styles.stack}>
+      {[card, isAheadOwn ? ahead : undefined].flatMap((one) =>
+        one ? layer(one) : [],
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stack: { flex: 1 },
+  layer: { position: 'absolute', inset: 0, gap: space.sm },
+  unseen: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
+});

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Glyph, type LucideIcon } from '@/components/ui/Glyph';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
+import { colors } from '@/tokens/colors';
+import { radius, sizes, space } from '@/tokens/scales';
+import { textStyles } from '@/tokens/type';
+
+export interface DockAction {
+  label: string;
+  icon?: LucideIcon;
+  /** A second line, such as the wait that a grade gives. */
+  detail?: string;
+  /** Marks the detail with an icon, and says in words what the icon means. */
+  remark?: { icon: LucideIcon; words: string };
+  onPress: () => void;
+}
+
+interface Props extends DockAction {
+  isMain?: boolean;
+  /** It keeps its look: the guard between two taps is too brief to show. */
+  disabled: boolean;
+}
+
+const TWO_LINES = textStyles.action.lineHeight + textStyles.small.lineHeight;
+
+/** All have one height, so that changing them never resizes the card. */
+export const DockButton = ({
+  label,
+  icon,
+  detail,
+  remark,
+  isMain = false,
+  disabled,
+  onPress,
+}: Props): ReactElement => {
+  const fontScale = Math.min(2, useWindowDimensions().fontScale);
+  const minHeight = Math.max(
+    sizes.mainControl,
+    TWO_LINES * fontScale + space.lg,
+  );
+  const color = isMain ? 'onGold' : 'text';
+  return (
+    <Tappable
+      aria-label={[label, detail, remark?.words].filter(Boolean).join(', ')}
+      disabled={disabled}
+      style={[styles.button, isMain && styles.main, { minHeight }]}
+      onPress={onPress}
+    >
+      <Row style={styles.line}>
+        {icon ? <Glyph icon={icon} color={color} size={18} /> : null}
+        <AppText kind="action" color={color} {...ONE_LINE}>
+          {label}
+        </AppText>
+      </Row>
+      {detail ? (
+        <Row style={[styles.line, styles.tight]}>
+          {remark ? <Glyph icon={remark.icon} color="gold" size={12} /> : null}
+          <AppText
+            kind="small"
+            color={remark ? 'gold' : 'textSoft'}
+            {...ONE_LINE}
+          >
+            {detail}
+          </AppText>
+        </Row>
+      ) : null}
+    </Tappable>
+  );
+};
+
+const ONE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  style: { flexShrink: 1 },
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.panel,
+  },
+  main: {
+    borderRadius: radius.pill,
+    borderColor: colors.gold,
+    backgroundColor: colors.gold,
+  },
+  line: { maxWidth: '100%' },
+  tight: { gap: space.xs / 2 },
+});

@@ -1,0 +1,125 @@
+import Minimize from 'lucide-react-native/icons/minimize';
+import {
+  type ReactElement,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MaskedImage } from '@/components/card/MaskedImage';
+import { useStage } from '@/components/card/useStage';
+import { AppText } from '@/components/ui/AppText';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { wholePicture } from '@/domain/masks/camera';
+import { framedSize, toFramedRect } from '@/domain/masks/framing';
+import type { Picture } from '@/domain/study/askedCard';
+import { openingCamera } from '@/domain/study/closeUp';
+import { space } from '@/tokens/scales';
+import { Paper } from './Paper';
+import { paintQuestion } from './paintQuestion';
+import { usePictureTouch, ZOOMED_FROM } from './usePictureTouch';
+import { type OnSwipe, useSwipe } from './useSwipe';
+
+interface Props {
+  picture: Picture;
+  askedId: string;
+  turn: number;
+  /** False for the next card, which is laid out and loaded unseen. */
+  isShown: boolean;
+  isRevealed: boolean;
+  hideOthers: boolean;
+  onSwipe: OnSwipe | undefined;
+}
+
+export const PictureFace = ({
+  picture: { image, masks },
+  askedId,
+  turn,
+  isShown,
+  isRevealed,
+  hideOthers,
+  onSwipe,
+}: Props): ReactElement => {
+  const control = useStage(framedSize(image));
+  const { camera, sizes, zoom, moveTo, onLayout } = control;
+  const asked = masks.find(({ id }) => id === askedId);
+  const opening = useMemo(() => {
+    const rects = asked ? [asked, ...asked.moreRects] : [];
+    return openingCamera(
+      rects.map((rect) => toFramedRect(rect, image)),
+      sizes,
+    );
+  }, [asked, image, sizes]);
+  useLayoutEffect(() => moveTo(opening), [moveTo, opening]);
+
+  const toggleCloseUp = useCallback(() => {
+    const isZoomed = camera.get().zoom > ZOOMED_FROM;
+    moveTo(isZoomed ? wholePicture(sizes) : opening, true);
+  }, [camera, moveTo, sizes, opening]);
+  const swipe = useSwipe(turn, onSwipe);
+  const gesture = usePictureTouch(control, swipe, toggleCloseUp);
+  const placement = useAnimatedStyle(() => {
+    const { x, y, zoom: scale } = camera.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+  const drawing = useMemo(
+    () => (
+      <MaskedImage
+        image={image}
+        masks={paintQuestion(masks, askedId, isRevealed, hideOthers)}
+        size={sizes.picture}
+        zoom={zoom}
+        description={`Image with the asked part ${isRevealed ? 'uncovered' : 'covered'}`}
+        testID="asked-picture"
+      />
+    ),
+    [image, masks, askedId, isRevealed, hideOthers, sizes, zoom],
+  );
+
+  // Not a `ZoomStage`: the paper slides, and touches must be measured on
+  // something that stays still.
+  return (
+    <>
+      {image.caption ? (
+        <ScrollView tabIndex={isShown ? 0 : -1} style={styles.caption}>
+          <AppText kind="name">{image.caption}</AppText>
+        </ScrollView>
+      ) : null}
+      <View style={styles.fill}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.fill}>
+            <Paper offset={swipe.offset} isSwipeable={onSwipe !== undefined}>
+              <View style={styles.stage} onLayout={onLayout}>
+                <Animated.View
+                  style={[styles.picture, sizes.picture, placement]}
+                >
+                  {sizes.picture.width > 0 ? drawing : null}
+                </Animated.View>
+              </View>
+            </Paper>
+          </View>
+        </GestureDetector>
+        {isShown && zoom > ZOOMED_FROM ? (
+          <RoundButton
+            icon={Minimize}
+            label="Whole image"
+            color="text"
+            fill="frost"
+            style={styles.whole}
+            onPress={toggleCloseUp}
+          />
+        ) : null}
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  caption: { flexGrow: 0, maxHeight: '18%' },
+  stage: { flex: 1, pointerEvents: 'none' },
+  picture: { position: 'absolute', transformOrigin: 'top left' },
+  whole: { position: 'absolute', right: space.sm, bottom: space.md },
+});

@@ -1,0 +1,18 @@
+import type { AskedCard } from '@/domain/study/askedCard';
+
+/** The question being put, in Study or in Cram. */
+export interface Asking {
+  /** Undefined while it is being read. */
+  card: AskedCard | undefined;
+  nextCard: AskedCard | undefined;
+  error: unknown;
+  turn: number;
+  isRevealed: boolean;
+  /** False while another screen is on top. */
+  isActive: boolean;
+  isMuted: boolean;
+  retry: () => void;
+  reveal: () => void;
+  toggleMute: () => void;
+  editAnswer: () => void;
+}

@@ -1,0 +1,13 @@
+import { useEffect, useEffectEvent } from 'react';
+import { listenForKeys } from './listenForKeys';
+
+/** By the key's web name in lower case, such as "1" or "arrowleft". */
+export type KeyActions = Record<string, (() => void) | undefined>;
+
+export const useKeys = (actions: KeyActions): void => {
+  const take = useEffectEvent((key: string): boolean => {
+    actions[key]?.();
+    return actions[key] !== undefined;
+  });
+  useEffect(() => listenForKeys(take), []);
+};

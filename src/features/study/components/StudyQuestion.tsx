@@ -1,0 +1,80 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactElement } from 'react';
+import { QuestionPage, type Verdict } from '@/components/question/QuestionPage';
+import { Meter } from '@/components/ui/Meter';
+import { PillButton } from '@/components/ui/PillButton';
+import type { Deck, Grade } from '@/domain/library/records';
+import { previewGrade } from '@/domain/schedule/gradePreview';
+import { GRADES } from '@/domain/schedule/scheduler';
+import { daysLeft, describeExam } from '@/domain/schedule/workload';
+import { likelyNext, type Sitting, unseenCount } from '@/domain/study/sitting';
+import { useAction } from '@/hooks/useAction';
+import { useAsking } from '@/hooks/useAsking';
+import { useToday } from '@/hooks/useToday';
+import { setDeckOptions } from '@/services/library/commands/decks';
+import { useServices } from '@/state/services';
+
+interface Props {
+  deck: Deck;
+  sitting: Sitting;
+  questionId: string;
+  onGrade: (grade: Grade) => void;
+  onUndo: (() => void) | undefined;
+  onEnd: () => void;
+}
+
+const BUTTONS: Record<Grade, Pick<Verdict, 'label' | 'keys'>> = {
+  again: { label: 'Again', keys: ['1', 'arrowleft'] },
+  hard: { label: 'Hard', keys: ['2'] },
+  good: { label: 'Good', keys: ['3', 'arrowright'] },
+  easy: { label: 'Easy', keys: ['4'] },
+};
+const CAPPED = { icon: CalendarCheck, words: 'brought forward for the exam' };
+
+export const StudyQuestion = ({
+  deck,
+  sitting,
+  questionId,
+  onGrade,
+  onUndo,
+  onEnd,
+}: Props): ReactElement => {
+  const { library } = useServices();
+  const asking = useAsking(questionId, sitting.turn, likelyNext(sitting));
+  const examIn = daysLeft(deck.examDate, useToday());
+  const hide = useAction((hideOthers: boolean) =>
+    setDeckOptions(library, deck.id, { hideOthers }),
+  );
+  const question = asking.card?.question;
+  const verdicts = GRADES.map((grade): Verdict => {
+    const preview =
+      question && previewGrade(question, grade, deck, library.now());
+    return {
+      ...BUTTONS[grade],
+      detail: preview?.wait,
+      remark: preview?.isCapped ? CAPPED : undefined,
+      onPress: () => onGrade(grade),
+    };
+  });
+  const { done } = sitting;
+  const repeats = sitting.repeats.length;
+  const total = done + unseenCount(sitting);
+  const count = `${done.toLocaleString()} of ${total.toLocaleString()} done`;
+  return (
+    <QuestionPage
+      asking={asking}
+      title={deck.name}
+      subtitle={repeats > 0 ? `${count} · ${repeats} to repeat` : count}
+      exits={
+        <PillButton label="End" tone="bare" size="small" onPress={onEnd} />
+      }
+      // A question that will come back counts as half.
+      meter={<Meter label="Progress" progress={(done - repeats / 2) / total} />}
+      note={examIn === null ? undefined : describeExam(examIn)}
+      verdicts={verdicts}
+      hideOthers={deck.hideOthers}
+      onHideOthers={hide.run}
+      onUndo={onUndo}
+    />
+  );
+};

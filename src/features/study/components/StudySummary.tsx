@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { Dock } from '@/components/question/Dock';
+import { useKeys } from '@/components/question/useKeys';
+import { Figure } from '@/components/ui/Figure';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Row } from '@/components/ui/Row';
+import { TopBar } from '@/components/ui/TopBar';
+import { type Sitting, unseenCount } from '@/domain/study/sitting';
+import { countOf } from '@/utils/countOf';
+
+interface Props {
+  deckName: string;
+  sitting: Sitting;
+  onUndo: (() => void) | undefined;
+  onDone: () => void;
+}
+
+export const StudySummary = ({
+  deckName,
+  sitting,
+  onUndo,
+  onDone,
+}: Props): ReactElement => {
+  const { done, correct, repeats } = sitting;
+  const left = unseenCount(sitting) + repeats.length;
+  useKeys({ z: onUndo });
+  return (
+    <Page
+      testID="study-summary"
+      header={
+        <TopBar title={deckName}>
+          {onUndo ? (
+            <RoundButton icon={Undo2} label="Undo" onPress={onUndo} />
+          ) : null}
+        </TopBar>
+      }
+      footer={
+        <Dock
+          phase="summary"
+          main="Done"
+          actions={[{ label: 'Done', onPress: onDone }]}
+        />
+      }
+    >
+      {done === 0 ? (
+        <Notice
+          icon={Check}
+          title="Nothing is due today"
+          message="Come back tomorrow, or cram the deck without changing its schedule."
+        />
+      ) : (
+        <Notice
+          icon={Check}
+          title={left === 0 ? 'Finished for today' : 'Session ended'}
+          message={
+            left === 0
+              ? undefined
+              : `${countOf(left, 'question')} still to do today.`
+          }
+        >
+          <Row spread>
+            <Figure label="Cards done" value={done} testID="study-done" />
+            <Figure
+              label="Correct"
+              value={correct}
+              unit={`${Math.round((100 * correct) / done)}%`}
+              color="gold"
+              testID="study-correct"
+            />
+          </Row>
+        </Notice>
+      )}
+    </Page>
+  );
+};

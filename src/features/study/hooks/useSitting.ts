@@ -1,0 +1,112 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { Deck, Grade } from '@/domain/library/records';
+import {
+  afterGrade,
+  afterUndo,
+  EMPTY_SITTING,
+  type Sitting,
+  withQueue,
+} from '@/domain/study/sitting';
+import { useToday } from '@/hooks/useToday';
+import { gradeQuestion, undoGrade } from '@/services/library/commands/grades';
+import { loadStudyDay } from '@/services/library/queries/studyQueue';
+import { showProblem } from '@/state/prompts';
+import { useServices } from '@/state/services';
+import { feel } from '@/utils/haptics';
+
+type Progress =
+  | { kind: 'loading' }
+  | { kind: 'failed'; error: unknown }
+  | { kind: 'open'; deck: Deck | null; sitting: Sitting };
+
+export interface SittingControl {
+  progress: Progress;
+  reload: () => void;
+  grade: (grade: Grade) => void;
+  /** Undefined while there is nothing to undo. */
+  undo: (() => void) | undefined;
+}
+
+/** The day's queue is read once, and again only when something else changes it. */
+export const useSitting = (deckId: string): SittingControl => {
+  const { library } = useServices();
+  const today = useToday();
+  const [progress, setProgress] = useState<Progress>({ kind: 'loading' });
+  const sitting = progress.kind === 'open' ? progress.sitting : EMPTY_SITTING;
+  const savedTurn = useRef<number>(undefined);
+  const awaitsOwnWrite = useRef(false);
+
+  const readQueue = useCallback(
+    async (merge: typeof withQueue): Promise<void> => {
+      const { deck, ...queue } = await library.read((sql) =>
+        loadStudyDay(sql, library.now(), deckId),
+      );
+      setProgress((known) => {
+        const before = known.kind === 'open' ? known.sitting : EMPTY_SITTING;
+        const sitting = merge(before, queue, library.now());
+        return { kind: 'open', deck, sitting };
+      });
+    },
+    [library, deckId],
+  );
+  const reload = useCallback(() => {
+    readQueue(withQueue).catch((error) =>
+      setProgress((known) =>
+        known.kind === 'open' ? known : { kind: 'failed', error },
+      ),
+    );
+  }, [readQueue]);
+
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a new day has a new queue
+  useEffect(() => {
+    reload();
+    return library.subscribe((kinds) => {
+      if (!kinds.has('questions') && !kinds.has('decks')) return;
+      // If a sync slips in first, it is our own write that causes the reload.
+      if (awaitsOwnWrite.current) awaitsOwnWrite.current = false;
+      else reload();
+    });
+  }, [library, reload, today]);
+
+  // Once a turn, however fast the taps come. A failure leaves the card up.
+  const save = (job: () => Promise<void>): void => {
+    if (savedTurn.current === sitting.turn) return;
+    savedTurn.current = sitting.turn;
+    awaitsOwnWrite.current = true;
+    feel('tick');
+    job().catch((error) => {
+      savedTurn.current = undefined;
+      awaitsOwnWrite.current = false;
+      showProblem(error);
+      reload();
+    });
+  };
+
+  const grade = (chosen: Grade): void => {
+    const { currentId } = sitting;
+    if (currentId === null) return;
+    save(async () => {
+      const graded = await gradeQuestion(library, currentId, chosen);
+      setProgress((known) =>
+        known.kind === 'open'
+          ? {
+              ...known,
+              sitting: afterGrade(known.sitting, graded, library.now()),
+            }
+          : known,
+      );
+    });
+  };
+
+  const last = sitting.grades?.last;
+  const undo =
+    last &&
+    (() =>
+      save(async () => {
+        await undoGrade(library, last);
+        awaitsOwnWrite.current = false;
+        await readQueue(afterUndo);
+      }));
+
+  return { progress, reload, grade, undo };
+};

@@ -1,0 +1,82 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { startTransition, useEffect, useState } from 'react';
+import type { Asking } from '@/components/question/asking';
+import type { AskedCard } from '@/domain/study/askedCard';
+import { loadAskedCards } from '@/services/library/queries/studyCards';
+import { usePreferences } from '@/state/preferences';
+import { feel } from '@/utils/haptics';
+import { useLibraryReader } from './useLibraryQuery';
+
+interface Loaded {
+  cards: Record<string, AskedCard>;
+  error?: unknown;
+}
+
+// The last cards stay while the next are read, so a turn waits for nothing.
+const useLoadedCards = (ids: string[]): Loaded & { retry: () => void } => {
+  const library = useLibraryReader();
+  const [loaded, setLoaded] = useState<Loaded>({ cards: {} });
+  const [tries, setTries] = useState(0);
+  const request = JSON.stringify({ ids, tries });
+  useEffect(() => {
+    let isWanted = true;
+    const load = async (): Promise<void> => {
+      try {
+        const cards = await library.read((sql) =>
+          loadAskedCards(sql, JSON.parse(request).ids),
+        );
+        if (!isWanted) return;
+        startTransition(() =>
+          setLoaded((known) => replaceEqualDeep(known, { cards })),
+        );
+      } catch (error) {
+        if (isWanted) setLoaded({ cards: {}, error });
+      }
+    };
+    void load();
+    const stop = library.subscribe((kinds) => kinds.size > 0 && void load());
+    return () => {
+      isWanted = false;
+      stop();
+    };
+  }, [library, request]);
+  return { ...loaded, retry: () => setTries(tries + 1) };
+};
+
+/** Puts question `id`, covered anew on each `turn`. It only ever reads. */
+export const useAsking = (
+  id: string,
+  turn: number,
+  likelyNext: readonly string[],
+): Asking => {
+  const navigation = useNavigation();
+  const { cards, error, retry } = useLoadedCards([id, ...likelyNext]);
+  const [revealedTurn, setRevealedTurn] = useState<number>();
+  const isMuted = usePreferences((preferences) => preferences.isMuted);
+  const card = cards[id];
+  return {
+    card,
+    nextCard: cards[likelyNext[0] ?? id],
+    error,
+    retry,
+    turn,
+    isRevealed: revealedTurn === turn,
+    isActive: useIsFocused(),
+    isMuted,
+    toggleMute: () => usePreferences.setState({ isMuted: !isMuted }),
+    reveal: () => {
+      if (!card) return;
+      feel('tick');
+      setRevealedTurn(turn);
+    },
+    editAnswer: () => {
+      if (!card) return;
+      navigation.navigate('AnswerEditor', {
+        deckId: card.question.deckId,
+        questionId: id,
+        imageId: card.picture?.image.id,
+      });
+    },
+  };
+};
