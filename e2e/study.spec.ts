@@ -55,7 +55,9 @@ test('check 7: Good never sets a review after an exam 5 days away', async ({
   await app.tap('Good, 4 days, brought forward for the exam');
   await expect(app.text('1 of 10 done')).toBeVisible();
   expect(
-    await app.rows("SELECT due, intervalDays FROM questions WHERE state = 'review'"),
+    await app.rows(
+      "SELECT due, intervalDays FROM questions WHERE state = 'review'",
+    ),
   ).toEqual([{ due: addDays(today(), 4), intervalDays: 50 }]);
 });
 

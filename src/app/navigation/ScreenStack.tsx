@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { DeckDetailScreen } from '@/features/decks/screens/DeckDetailScreen';
 import { MaskEditorScreen } from '@/features/editor/screens/MaskEditorScreen';
 import { PaywallScreen } from '@/features/paywall/screens/PaywallScreen';
+import { StudyScreen } from '@/features/study/screens/StudyScreen';
 import { rootNavigation } from '@/navigation/rootNavigation';
 import type { StackRoutes } from '@/navigation/routes';
 import { colors } from '@/tokens/colors';
@@ -31,6 +32,12 @@ export const ScreenStack = (): ReactElement => (
         component={MaskEditorScreen}
         // A swipe that starts at the edge is a stroke, not a way back.
         options={{ gestureEnabled: false, fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="Study"
+        component={StudyScreen}
+        // A drag across the card pans it.
+        options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen
         name="Paywall"

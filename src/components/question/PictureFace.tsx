@@ -4,15 +4,18 @@ import {
   useCallback,
   useLayoutEffect,
   useMemo,
+  useRef,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MaskedImage } from '@/components/card/MaskedImage';
+import { useBrowserInput } from '@/components/card/useBrowserInput';
 import { useStage } from '@/components/card/useStage';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { wholePicture } from '@/domain/masks/camera';
+import { rectsOf } from '@/domain/masks/draft';
 import { framedSize, toFramedRect } from '@/domain/masks/framing';
 import type { Picture } from '@/domain/study/askedCard';
 import { openingCamera } from '@/domain/study/closeUp';
@@ -46,7 +49,7 @@ export const PictureFace = ({
   const { camera, sizes, zoom, moveTo, onLayout } = control;
   const asked = masks.find(({ id }) => id === askedId);
   const opening = useMemo(() => {
-    const rects = asked ? [asked, ...asked.moreRects] : [];
+    const rects = asked ? rectsOf(asked) : [];
     return openingCamera(
       rects.map((rect) => toFramedRect(rect, image)),
       sizes,
@@ -60,6 +63,8 @@ export const PictureFace = ({
   }, [camera, moveTo, sizes, opening]);
   const swipe = useSwipe(turn, onSwipe);
   const gesture = usePictureTouch(control, swipe, toggleCloseUp);
+  const surface = useRef<View>(null);
+  useBrowserInput(surface, control);
   const placement = useAnimatedStyle(() => {
     const { x, y, zoom: scale } = camera.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
@@ -87,7 +92,7 @@ export const PictureFace = ({
           <AppText kind="name">{image.caption}</AppText>
         </ScrollView>
       ) : null}
-      <View style={styles.fill}>
+      <View ref={surface} testID="zoom-stage" style={styles.fill}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.fill}>
             <Paper offset={swipe.offset} isSwipeable={onSwipe !== undefined}>

@@ -1,5 +1,6 @@
 import { MASK_LOOKS, type PaintedMask } from '@/components/card/maskLooks';
 import type { MaskShape } from '@/domain/library/records';
+import { rectsOf } from '@/domain/masks/draft';
 
 /** The asked mask comes last, so that no other is drawn over it. */
 export const paintQuestion = (
@@ -15,7 +16,7 @@ export const paintQuestion = (
   return masks
     .map((mask) => ({
       id: mask.id,
-      rects: [mask, ...mask.moreRects],
+      rects: rectsOf(mask),
       ...(mask.id === askedId ? asked : other),
     }))
     .sort((a, b) => Number(a.id === askedId) - Number(b.id === askedId));

@@ -36,12 +36,14 @@ export const openingCamera = (
   return keepInView(
     {
       zoom,
-      x: width < stage.width
-        ? (stage.width - width) / 2
-        : stage.width / 2 - (x + w / 2) * width,
-      y: height < stage.height
-        ? (stage.height - height) / 2
-        : stage.height / 2 - (y + h / 2) * height,
+      x:
+        width < stage.width
+          ? (stage.width - width) / 2
+          : stage.width / 2 - (x + w / 2) * width,
+      y:
+        height < stage.height
+          ? (stage.height - height) / 2
+          : stage.height / 2 - (y + h / 2) * height,
     },
     sizes,
   );

@@ -25,7 +25,8 @@ export const gradeQuestion = (
   library.write(async (tx) => {
     const question = await findRecord(tx, 'questions', questionId);
     const deck = question && (await findRecord(tx, 'decks', question.deckId));
-    if (!question || !deck) throw new Problem('That question has been deleted.');
+    if (!question || !deck)
+      throw new Problem('That question has been deleted.');
     const before = scheduleOf(question);
     const after = nextSchedule(before, grade, deck.intensity, tx.now);
     const logId = library.newId();
