@@ -1,8 +1,18 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
+import { sideSounds } from '@/domain/answers/sounds';
 import type { SideContent } from '@/domain/library/records';
+import { colors } from '@/tokens/colors';
+import { radius, space } from '@/tokens/scales';
+import { AnswerSounds } from './AnswerSounds';
+import { ImageViewer } from './ImageViewer';
+import { Thumbnail } from './Thumbnail';
+
+// Below more text than this, pictures would be out of sight.
+const SHORT_TEXT = 90;
+const LARGE_PICTURE = 220;
 
 interface Props {
   content: SideContent;
@@ -10,13 +20,103 @@ interface Props {
   autoplays: boolean;
   /** False while another screen is on top: sound stops. */
   isActive: boolean;
+  /** With no diagram above it, as on a basic card: larger text and pictures. */
+  isMain?: boolean;
 }
 
 /** One side's extras. It shrinks to the room it is given, and scrolls. */
-export const AnswerPanel = ({ content }: Props): ReactElement => (
-  <Panel style={{ flexShrink: 1 }}>
-    <ScrollView>
-      <AppText>{content.text}</AppText>
+export const AnswerPanel = ({
+  content,
+  autoplays,
+  isActive,
+  isMain = false,
+}: Props): ReactElement => {
+  const [viewed, setViewed] = useState<number | null>(null);
+  const { imageUris, thumbnailUris } = content;
+  const text = content.text?.trim() ? content.text : '';
+  const sounds = sideSounds(content);
+  const hasBody = text !== '' || imageUris.length > 0;
+
+  const pictures = (isMain ? imageUris : thumbnailUris).map((path, index) => (
+    <Thumbnail
+      key={index}
+      path={path}
+      label={`Open image ${index + 1} of ${imageUris.length}`}
+      onPress={() => setViewed(index)}
+      style={isMain && styles.large}
+    />
+  ));
+  const isStrip = !isMain && pictures.length > 1;
+  const isBeside = !isMain && pictures.length === 1;
+  const isStripFirst = isStrip && text.length > SHORT_TEXT;
+  const gallery = isStrip ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.strip}
+    >
+      {pictures}
     </ScrollView>
-  </Panel>
-);
+  ) : (
+    pictures
+  );
+
+  return (
+    <Panel testID="answer-panel" style={styles.panel}>
+      {hasBody ? (
+        <ScrollView
+          tabIndex={0}
+          indicatorStyle="white"
+          persistentScrollbar
+          contentContainerStyle={[styles.body, isBeside && styles.beside]}
+        >
+          {isStripFirst ? gallery : null}
+          {text ? (
+            <AppText
+              selectable
+              kind={isMain ? 'heading' : 'body'}
+              style={isBeside && styles.besideText}
+            >
+              {text}
+            </AppText>
+          ) : null}
+          {isStripFirst ? null : gallery}
+        </ScrollView>
+      ) : null}
+      {sounds.length > 0 ? (
+        <View style={[styles.sounds, hasBody && styles.divided]}>
+          <AnswerSounds
+            key={sounds.join()}
+            content={content}
+            autoplays={autoplays}
+            isActive={isActive}
+          />
+        </View>
+      ) : null}
+      {viewed !== null && isActive ? (
+        <ImageViewer
+          paths={imageUris}
+          firstIndex={viewed}
+          onClose={() => setViewed(null)}
+        />
+      ) : null}
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    gap: 0,
+    padding: 0,
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+  },
+  body: { gap: space.md, padding: space.lg },
+  beside: { flexDirection: 'row' },
+  besideText: { flex: 1 },
+  strip: { gap: space.sm },
+  large: { width: '100%', height: LARGE_PICTURE },
+  sounds: { marginHorizontal: space.lg, paddingVertical: space.md },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+});

@@ -9,7 +9,10 @@ import { colors } from '@/tokens/colors';
 import { useMediaUrl } from './mediaUrls';
 
 interface Props
-  extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onDisplay'> {
+  extends Pick<
+    ImageProps,
+    'contentFit' | 'allowDownscaling' | 'onDisplay' | 'onLoad'
+  > {
   path: string;
   /** Left out for a picture that only decorates. */
   description?: string;

@@ -75,7 +75,8 @@ export const TABLES: { [K in Kind]: Table<K> } = {
     parents: { questionId: 'questions' },
     columns: {
       questionId: 'plain',
-      text: 'plain',
+      // The drivers cut plain text at a NUL and replace half an emoji.
+      text: 'json',
       imageUris: 'json',
       thumbnailUris: 'json',
       audioUri: 'plain',

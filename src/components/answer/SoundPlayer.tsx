@@ -1,0 +1,137 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
+import { AppText } from '@/components/ui/AppText';
+import { Glyph } from '@/components/ui/Glyph';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
+import { clockTime } from '@/domain/answers/waveform';
+import { sizes } from '@/tokens/scales';
+import { SeekBar } from './SeekBar';
+import { useSound } from './useSound';
+
+const BUTTONS = {
+  paused: { icon: Play, label: 'Play' },
+  playing: { icon: Pause, label: 'Pause' },
+  ended: { icon: RotateCcw, label: 'Replay' },
+};
+
+// It carries over from card to card.
+const useSpeed = create<number>(() => 1);
+const nextSpeed = (): void =>
+  useSpeed.setState((speed) => (speed === 2 ? 1 : speed + 0.5));
+
+interface Props {
+  path: string;
+  peaks: readonly number[];
+  /** Null leaves it to the file. */
+  knownMs: number | null;
+  /** Turning it off stops the sound. */
+  autoplays: boolean;
+  /** It starts on appearing even without `autoplays`. */
+  followsOn: boolean;
+  isActive: boolean;
+  onEnd: () => void;
+}
+
+export const SoundPlayer = ({
+  path,
+  peaks,
+  knownMs,
+  autoplays,
+  followsOn,
+  isActive,
+  onEnd,
+}: Props): ReactElement => {
+  const { sound, isMissing, phase, positionMs, durationMs } = useSound(path);
+  const speed = useSpeed();
+  // Only on appearing: neither unmuting nor coming back starts it.
+  const isDueToStart = useRef((autoplays || followsOn) && isActive);
+  const wasAutoplaying = useRef(autoplays);
+
+  useLayoutEffect(() => sound?.setSpeed(speed), [sound, speed]);
+
+  useLayoutEffect(() => {
+    const isJustMuted = wasAutoplaying.current && !autoplays;
+    wasAutoplaying.current = autoplays;
+    if (isJustMuted || !isActive) {
+      isDueToStart.current = false;
+      sound?.pause();
+    } else if (sound && isDueToStart.current) {
+      isDueToStart.current = false;
+      sound.play();
+    }
+  }, [sound, autoplays, isActive]);
+
+  const reportEnd = useEffectEvent(onEnd);
+  useEffect(() => {
+    if (phase === 'ended') reportEnd();
+  }, [phase]);
+
+  if (isMissing || phase === 'unplayable') {
+    return (
+      <Row role="status" style={styles.player}>
+        <Glyph icon={VolumeX} color="warning" />
+        <AppText kind="caption" color="warning" style={styles.problem}>
+          {isMissing
+            ? 'This recording is missing.'
+            : 'This recording can’t be played on this device.'}
+        </AppText>
+      </Row>
+    );
+  }
+
+  const totalMs = knownMs ?? durationMs;
+  const atMs = phase === 'ended' ? totalMs : Math.min(positionMs, totalMs);
+  return (
+    <Row testID="answer-player" style={styles.player}>
+      <RoundButton
+        {...BUTTONS[phase]}
+        color="gold"
+        fill="goldFill"
+        onPress={phase === 'playing' ? sound?.pause : sound?.play}
+      />
+      <SeekBar
+        peaks={peaks}
+        positionMs={atMs}
+        durationMs={totalMs}
+        onSeek={(ms) => sound?.seek(ms)}
+      />
+      <Tappable
+        aria-label={`Speed ${speed}×`}
+        onPress={nextSpeed}
+        style={styles.readout}
+      >
+        <AppText
+          kind="small"
+          color="textSoft"
+          maxFontSizeMultiplier={1.4}
+          style={styles.time}
+        >
+          {clockTime(atMs)} / {clockTime(totalMs)}
+        </AppText>
+        <AppText kind="actionSmall" color="gold" maxFontSizeMultiplier={1.4}>
+          {speed}×
+        </AppText>
+      </Tappable>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  player: { flex: 1, minHeight: sizes.target },
+  problem: { flex: 1 },
+  readout: { alignItems: 'flex-end', justifyContent: 'center' },
+  time: { fontVariant: ['tabular-nums'] },
+});

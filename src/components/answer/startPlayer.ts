@@ -1,0 +1,4 @@
+import type { AudioPlayer } from 'expo-audio';
+
+export const startPlayer = async (player: AudioPlayer): Promise<void> =>
+  player.play();

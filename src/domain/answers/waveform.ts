@@ -1,0 +1,31 @@
+import { clamp } from '@/utils/clamp';
+
+const SILENCE_DB = -55;
+const STORED_PEAKS = 96;
+
+/** From a recorder's decibels below full scale to a level from 0 to 1. */
+export const levelOf = (decibels: number | undefined): number =>
+  clamp(1 - (decibels ?? SILENCE_DB) / SILENCE_DB, 0, 1) ** 2;
+
+/** `count` bars, each the mean of its stretch. Without levels they are flat. */
+export const toBars = (levels: readonly number[], count: number): number[] =>
+  Array.from({ length: count }, (_, bar) => {
+    const start = Math.floor((bar * levels.length) / count);
+    const end = Math.floor(((bar + 1) * levels.length) / count);
+    const stretch = levels.slice(start, Math.max(end, start + 1));
+    return stretch.reduce((sum, level) => sum + level / stretch.length, 0);
+  });
+
+/** What is stored of a take's levels, scaled so that its loudest is 1. */
+export const toPeaks = (levels: readonly number[]): number[] => {
+  const bars = toBars(levels, Math.min(levels.length, STORED_PEAKS));
+  // The floor keeps a quiet room from looking like speech.
+  const loudest = Math.max(0.1, ...bars);
+  return bars.map((bar) => Math.round((bar / loudest) * 100) / 100);
+};
+
+/** "0:04", "5:00". */
+export const clockTime = (ms: number): string => {
+  const seconds = Math.floor(ms / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+};
