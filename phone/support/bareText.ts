@@ -29,7 +29,8 @@ export const findBareText = (program: ts.Program) => {
   const visit = (node: ts.Node, file: ts.SourceFile, isInText: boolean) => {
     const holdsText = ts.isJsxElement(node)
       ? HOLDS_TEXT.test(node.openingElement.tagName.getText(file))
-      : isInText;
+      : // Only its component knows where a prop is drawn.
+        isInText || ts.isJsxAttribute(node);
     if (!holdsText && (ts.isJsxElement(node) || ts.isJsxFragment(node))) {
       for (const child of node.children.filter(isText)) {
         const { line } = file.getLineAndCharacterOfPosition(child.pos);

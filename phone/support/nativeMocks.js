@@ -12,3 +12,39 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-iap/build/ExpoIapModule', () => {
+  const { nativeStore } = require('./fakeStore');
+  return {
+    __esModule: true,
+    default: nativeStore,
+    getNativeModule: () => nativeStore,
+    NATIVE_ERROR_CODES: {},
+  };
+});
+
+jest.mock('expo-widgets/build/ExpoWidgets', () => ({
+  __esModule: true,
+  default: require('./fakeWidgets').nativeIosWidgets,
+}));
+
+require('react-native').NativeModules.AndroidWidget =
+  require('./fakeWidgets').nativeAndroidWidgets;
+
+jest.mock(
+  'expo-notifications/build/NotificationPermissionsModule',
+  () => require('./fakeNotifications').nativePermissions,
+);
+jest.mock(
+  'expo-notifications/build/NotificationScheduler',
+  () => require('./fakeNotifications').nativeScheduler,
+);
+jest.mock(
+  'expo-notifications/build/NotificationChannelManager',
+  () => require('./fakeNotifications').nativeChannels,
+);
+
+jest.mock('expo-tracking-transparency/build/ExpoTrackingTransparency', () => ({
+  getPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
+}));

@@ -15,7 +15,7 @@ export interface Billing {
   getPrice(): Promise<string>;
   buy(): Promise<PurchaseResult>;
   /** May ask the buyer to sign in to the store. */
-  restore(): Promise<Order | 'cancelled' | null>;
+  restore(): Promise<Order | null>;
   /** Like `restore`, but shows nothing. */
   findOrder(): Promise<Order | null>;
   /** Hears of purchases that complete later, as when a parent approves one. */

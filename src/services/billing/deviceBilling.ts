@@ -108,12 +108,7 @@ export const openDeviceBilling = (): Billing => ({
   },
   restore: async () => {
     await connect();
-    try {
-      await restorePurchases();
-    } catch (error) {
-      if (codeOf(error) === ErrorCode.UserCancelled) return 'cancelled';
-      throw error;
-    }
+    await restorePurchases();
     return findOrder();
   },
   subscribe: (listener) =>

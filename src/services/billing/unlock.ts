@@ -42,12 +42,11 @@ export const restoreUnlock = async ({
   library,
   billing,
   network,
-}: Shop): Promise<'unlocked' | 'cancelled' | 'notFound'> => {
+}: Shop): Promise<'unlocked' | 'notFound'> => {
   if (!(await network.isOnline())) throw new Problem('Connect to restore');
-  const result = await billing.restore();
-  if (result === null) return 'notFound';
-  if (result === 'cancelled') return result;
-  await grantUnlock(library, result);
+  const order = await billing.restore();
+  if (!order) return 'notFound';
+  await grantUnlock(library, order);
   return 'unlocked';
 };
 

@@ -12,12 +12,23 @@ export const openDeviceFiles = async (): Promise<MediaFiles> => {
     fill: (partial: File) => void | Promise<void>,
   ): Promise<void> => {
     const partial = new File(Paths.cache, `partial-${mediaFileName(path)}`);
-    await fill(partial);
-    await partial.move(fileAt(path), { overwrite: true });
+    try {
+      await fill(partial);
+      await partial.move(fileAt(path), { overwrite: true });
+    } catch (error) {
+      if (partial.exists) partial.delete();
+      throw error;
+    }
   };
 
   return {
-    write: (path, bytes) => publish(path, (partial) => partial.write(bytes)),
+    write: (path, bytes) =>
+      publish(path, (partial) => {
+        partial.write(bytes);
+        // Android writes what fits and reports nothing.
+        if (partial.size !== bytes.length)
+          throw new Error('No space left on device');
+      }),
     copyIn: (path, sourceUrl) =>
       publish(path, (partial) =>
         new File(sourceUrl).copy(partial, { overwrite: true }),

@@ -1,0 +1,27 @@
+import { File, Paths } from 'expo-file-system';
+import { isDiskFull } from '@/utils/problems';
+import { openDeviceFiles } from './deviceFiles';
+
+const BYTES = new Uint8Array([1, 2, 3, 4]);
+
+afterEach(() => jest.restoreAllMocks());
+
+test('writes, lists, reads and removes a file', async () => {
+  const files = await openDeviceFiles();
+  await files.write('media/a.png', BYTES);
+  expect(await files.list()).toEqual(['media/a.png']);
+  expect(await files.read('media/a.png')).toEqual(BYTES);
+  await files.remove('media/a.png');
+  expect(await files.size('media/a.png')).toBe(0);
+});
+
+test('a write that is cut short leaves no file and names the cause', async () => {
+  const files = await openDeviceFiles();
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementation(function (bytes) {
+    write.call(this, bytes.slice(0, 2));
+  });
+  expect(await files.write('media/b.png', BYTES).catch(isDiskFull)).toBe(true);
+  expect(await files.list()).toEqual([]);
+  expect(Paths.cache.list()).toEqual([]);
+});
