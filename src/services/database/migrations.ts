@@ -131,7 +131,26 @@ CREATE TABLE syncQueue (
   kind TEXT NOT NULL,
   id TEXT NOT NULL,
   PRIMARY KEY (kind, id)
-) WITHOUT ROWID;`;
+) WITHOUT ROWID;
+
+CREATE TABLE syncInbox (
+  kind TEXT NOT NULL,
+  id TEXT NOT NULL,
+  format INTEGER NOT NULL,
+  updatedAt INTEGER NOT NULL,
+  updatedBy TEXT NOT NULL,
+  body TEXT,
+  files TEXT NOT NULL,
+  PRIMARY KEY (kind, id)
+);
+CREATE INDEX syncInboxFiles ON syncInbox (id, files) WHERE files != '[]';
+
+CREATE TABLE syncState (
+  account TEXT,
+  changeToken TEXT,
+  refusal TEXT
+);
+INSERT INTO syncState DEFAULT VALUES;`;
 
 /**
  * A library's format version is the number of these it has run. Add to the

@@ -25,9 +25,11 @@ const NAMED_BY: Partial<Record<Kind, string>> = {
 
 const NAMED_BY_DRAFTS = inSide('draftAnswers', 'imageId', 'content');
 
-const ALL_NAMED = [...Object.values(NAMED_BY), NAMED_BY_DRAFTS].join(
-  ' UNION ALL ',
-);
+const ALL_NAMED = [
+  ...Object.values(NAMED_BY),
+  NAMED_BY_DRAFTS,
+  listed('syncInbox', 'files'),
+].join(' UNION ALL ');
 
 /** The files of these records, with those of an image's unsaved answers. */
 export const mediaNamedBy = async (
@@ -45,7 +47,7 @@ export const mediaNamedBy = async (
   return rows.map((row) => row.path);
 };
 
-/** Those of `paths` that no record or draft names. */
+/** Those of `paths` that no record, draft or arriving change names. */
 export const unnamedMedia = async (
   sql: Reader,
   paths: readonly string[],

@@ -18,6 +18,8 @@ export interface MediaFiles {
 
 const MEDIA_PATH = new RegExp(`^${MEDIA_FOLDER}/([\\w-]+\\.\\w+)$`);
 
+export const isMediaPath = (path: string): boolean => MEDIA_PATH.test(path);
+
 /** Paths also arrive by sync, so none may lead out of the media folder. */
 export const mediaFileName = (path: string): string => {
   const name = MEDIA_PATH.exec(path)?.[1];

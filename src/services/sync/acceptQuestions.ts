@@ -1,0 +1,33 @@
+import { disownTwins } from '@/domain/sync/ankiTwins';
+import type { Synced } from '@/domain/sync/recordShapes';
+import { LIST } from '@/services/database/connection';
+import { selectRecords } from '@/services/library/tables';
+import type { Writer } from '@/services/library/writer';
+import { enqueue, idList, idsOf } from './syncTables';
+
+/** Stores arriving questions without breaking the index of Anki cards. */
+export const acceptQuestions = async (
+  tx: Writer,
+  arriving: readonly Synced<'questions'>[],
+  deviceId: string,
+): Promise<void> => {
+  // They are about to be replaced, and till then must block no one.
+  await tx.run(
+    `UPDATE questions SET ankiGuid = NULL
+     WHERE id IN ${LIST} AND +ankiGuid IS NOT NULL`,
+    [idList(arriving)],
+  );
+  const holders = await selectRecords(
+    tx,
+    'questions',
+    `WHERE ankiGuid IN ${LIST}`,
+    [JSON.stringify(arriving.flatMap(({ ankiGuid }) => ankiGuid ?? []))],
+  );
+  const disowned = disownTwins([...holders, ...arriving], deviceId);
+  const disownedIds = new Set(idsOf(disowned));
+  await tx.accept('questions', [
+    ...disowned,
+    ...arriving.filter(({ id }) => !disownedIds.has(id)),
+  ]);
+  await enqueue(tx, 'questions', disowned);
+};

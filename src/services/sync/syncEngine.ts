@@ -1,0 +1,124 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Library } from '@/services/library/library';
+import { oneAtATime } from '@/utils/oneAtATime';
+import { describeProblem } from '@/utils/problems';
+import { applyInbox } from './applyInbox';
+import { pullChanges } from './pullChanges';
+import { pushQueue } from './pushQueue';
+import {
+  linkAccount,
+  loadSyncState,
+  startOver,
+  switchOff,
+  switchOn,
+} from './syncState';
+import { failedFor, SyncFailure, type SyncStore } from './syncStore';
+import type { Round } from './syncTables';
+
+/** How the last round ended. */
+export type Outcome =
+  /** Sync is off, or paused on the free tier, or has yet to run. */
+  | { name: 'idle' }
+  | { name: 'synced'; unreadable: number }
+  | { name: 'failed'; message: string }
+  | { name: 'signedOut' }
+  | { name: 'otherAccount'; account: string };
+
+export interface SyncEngine {
+  outcome: StoreApi<Outcome>;
+  /** One round of pulling and pushing. It never rejects. */
+  run(): Promise<void>;
+  /** How much longer the store has asked to be left alone. */
+  restMs(): number;
+  turnOn(): Promise<void>;
+  /** Also signs out. The store keeps what it has. */
+  turnOff(): Promise<void>;
+  signIn(): Promise<void>;
+  /** Agrees to merge this library with another account's. */
+  mergeWith(account: string): Promise<void>;
+}
+
+const IDLE: Outcome = { name: 'idle' };
+
+class Interrupted extends Error {}
+
+export const createSyncEngine = (
+  library: Library,
+  store: SyncStore,
+): SyncEngine => {
+  const outcome = createStore<Outcome>(() => IDLE);
+  const report = (next: Outcome): void => outcome.setState(next, true);
+  // Nothing may change the account or the queue's meaning during a round.
+  const inTurn = oneAtATime();
+  let restUntil = 0;
+  const restMs = (): number => Math.max(0, restUntil - library.now());
+
+  const checkpoint = async (): Promise<void> => {
+    const { isOn, isPro } = await library.read(loadSyncState);
+    if (!isOn || !isPro) throw new Interrupted();
+  };
+
+  const exchange = async (): Promise<Outcome> => {
+    await checkpoint();
+    const state = await library.read(loadSyncState);
+    const { account } = await store.status();
+    if (account === null) return { name: 'signedOut' };
+    if (state.account === null) {
+      await library.write((tx) => linkAccount(tx, account));
+    } else if (state.account !== account) {
+      return { name: 'otherAccount', account };
+    }
+    const { deviceId, changeToken } = state;
+    const round: Round = { library, store, deviceId, checkpoint };
+    await pullChanges(round, changeToken);
+    // Before the downloads, so that a long one holds up no review.
+    await pushQueue(round);
+    const unreadable = await applyInbox(round);
+    await pushQueue(round);
+    return { name: 'synced', unreadable };
+  };
+
+  const fail = (error: unknown): Outcome => {
+    if (error instanceof SyncFailure && error.retryAfterMs > 0) {
+      restUntil = library.now() + error.retryAfterMs;
+    }
+    return { name: 'failed', message: describeProblem(error) };
+  };
+
+  const recover = async (error: unknown): Promise<Outcome> => {
+    if (error instanceof Interrupted) return IDLE;
+    if (failedFor(error, 'signedOut')) return { name: 'signedOut' };
+    if (!failedFor(error, 'refused')) throw error;
+    await library.write((tx) => switchOff(tx, describeProblem(error)));
+    return IDLE;
+  };
+
+  const afterwardsIdle = (job: () => Promise<void>): Promise<void> =>
+    inTurn(async () => {
+      await job();
+      report(IDLE);
+    });
+
+  return {
+    outcome,
+    restMs,
+    run: () =>
+      inTurn(async () => {
+        if (restMs() === 0) report(await exchange().catch(recover).catch(fail));
+      }),
+    turnOn: () => afterwardsIdle(() => library.write(switchOn)),
+    turnOff: async () => {
+      // Out of turn: a round that is under way stops at its next checkpoint.
+      await library.write((tx) => switchOff(tx, null));
+      await afterwardsIdle(store.signOut);
+    },
+    signIn: () => afterwardsIdle(store.signIn),
+    mergeWith: (account) =>
+      afterwardsIdle(() =>
+        library.write(async (tx) => {
+          await linkAccount(tx, account);
+          await startOver(tx);
+        }),
+      ),
+  };
+};

@@ -1,0 +1,73 @@
+import type { Kind } from '@/domain/library/records';
+import {
+  type Change,
+  FORMAT,
+  supersedes,
+  type Version,
+  versionOf,
+} from '@/domain/sync/change';
+import type { Synced } from '@/domain/sync/recordShapes';
+import type { Reader } from '@/services/database/connection';
+import { TABLES } from '@/services/library/tables';
+import { loadVersions } from './syncTables';
+
+/** A change in the inbox. `record` is null if it holds none that can be read. */
+export interface Arrival extends Change {
+  record: Synced | null;
+}
+
+type Verdict =
+  | 'ready'
+  | 'outdated'
+  | 'deleted'
+  /** Its parent has been deleted. */
+  | 'orphaned'
+  /** Its parent has yet to arrive. */
+  | 'early'
+  | 'unreadable';
+
+const parentOf = ({ record }: Arrival, column: string): string | null =>
+  (record as Record<string, string | null> | null)?.[column] ?? null;
+
+const judge = (
+  arrival: Arrival,
+  here: Version | undefined,
+  parents: (Version | undefined)[],
+): Verdict => {
+  if (arrival.body === null) return 'deleted';
+  if (arrival.format > FORMAT && !here?.isDeleted) return 'unreadable';
+  if (!supersedes(versionOf(arrival), here)) return 'outdated';
+  if (!arrival.record) return 'unreadable';
+  if (parents.some((parent) => parent?.isDeleted)) return 'orphaned';
+  return parents.includes(undefined) ? 'early' : 'ready';
+};
+
+/** Sorts arrivals by what must happen to them, given the library as it is. */
+export const triage = async (
+  sql: Reader,
+  kind: Kind,
+  arrivals: readonly Arrival[],
+): Promise<Record<Verdict, Arrival[]>> => {
+  const versions = await loadVersions(sql, kind, arrivals);
+  const parents: [string, Map<string, Version>][] = [];
+  for (const [column, parentKind] of Object.entries(TABLES[kind].parents)) {
+    const named = arrivals.map((one) => ({ id: parentOf(one, column) ?? '' }));
+    parents.push([column, await loadVersions(sql, parentKind, named)]);
+  }
+  const sorted: Record<Verdict, Arrival[]> = {
+    ready: [],
+    outdated: [],
+    deleted: [],
+    orphaned: [],
+    early: [],
+    unreadable: [],
+  };
+  for (const arrival of arrivals) {
+    const ownParents = parents.flatMap(([column, known]) => {
+      const id = parentOf(arrival, column);
+      return id === null ? [] : [known.get(id)];
+    });
+    sorted[judge(arrival, versions.get(arrival.id), ownParents)].push(arrival);
+  }
+  return sorted;
+};
