@@ -4,6 +4,10 @@ const APP_ID = 'app.coverslip';
 const NAVY = '#061D2A';
 const GOLD = '#D8B878';
 
+// Signing in to sync returns to the app through this scheme.
+const container = process.env.EXPO_PUBLIC_CLOUDKIT_CONTAINER;
+const signInSchemes = container ? [`cloudkit-${container.toLowerCase()}`] : [];
+
 const MICROPHONE_PURPOSE =
   'Coverslip uses the microphone when you record an answer for a card.';
 const PHOTOS_PURPOSE =
@@ -25,7 +29,7 @@ const androidWidget = (name: string, label: string, cells: number): object => ({
 const config: ExpoConfig = {
   name: 'Coverslip',
   slug: 'coverslip',
-  scheme: 'coverslip',
+  scheme: ['coverslip', ...signInSchemes],
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',

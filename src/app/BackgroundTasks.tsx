@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useLibraryUpkeep } from './useLibraryUpkeep';
 import { useMeasurement } from './useMeasurement';
 import { useReminderUpkeep } from './useReminderUpkeep';
+import { useSyncUpkeep } from './useSyncUpkeep';
 import { useUnlockUpkeep } from './useUnlockUpkeep';
 import { useWidgetUpkeep } from './useWidgetUpkeep';
 
@@ -12,5 +13,6 @@ export const BackgroundTasks = (): ReactNode => {
   useReminderUpkeep();
   useWidgetUpkeep();
   useUnlockUpkeep();
+  useSyncUpkeep();
   return null;
 };

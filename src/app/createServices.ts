@@ -7,6 +7,8 @@ import { openLibrary } from '@/services/library/library';
 import { openDeviceFiles } from '@/services/media/deviceFiles';
 import { openDeviceNetwork } from '@/services/network/deviceNetwork';
 import { deviceReminder } from '@/services/reminder/deviceReminder';
+import { syncOpener } from '@/services/sync/deviceSync';
+import { isSyncSetUp } from '@/services/sync/syncSettings';
 import { systemTracking } from '@/services/tracking/systemTracking';
 import { deviceWidgets } from '@/services/widgets/deviceWidgets';
 import type { Services } from '@/state/services';
@@ -35,5 +37,6 @@ export const createServices = async (): Promise<Services> => {
     billing: openDeviceBilling(),
     network: openDeviceNetwork(),
     library,
+    openSync: isSyncSetUp ? syncOpener(library) : null,
   };
 };

@@ -12,6 +12,7 @@ import {
   BATCH_SIZE,
   forEachBatch,
   idsOf,
+  kindsIn,
   type Round,
   strikeOff,
 } from './syncTables';
@@ -31,7 +32,8 @@ const loadArrivals = async (
     const change: Change = { ...row, files: JSON.parse(row.files) };
     const record = unpack(kind, change);
     const named = record ? filesOf(record) : [];
-    if (!named.every(isMediaPath)) return { ...change, files: [], record: null };
+    if (!named.every(isMediaPath))
+      return { ...change, files: [], record: null };
     // A file that its sender had lost is not worth waiting for.
     const files = named.filter((path) => change.files.includes(path));
     return { ...change, files, record };
@@ -132,7 +134,7 @@ export const applyInbox = async (round: Round): Promise<number> => {
     ),
   );
   let unreadable = unknown?.count ?? 0;
-  for (const kind of KINDS) {
+  for (const kind of await kindsIn(round, 'syncInbox')) {
     await forEachBatch(
       round,
       (sql, afterId) => loadArrivals(sql, kind, afterId),

@@ -54,6 +54,10 @@ export const keepInSync = (
     runIn(Math.min(QUIET_MS, latest));
   });
 
+  const stopWatching = engine.outcome.subscribe(({ name }) => {
+    if (name === 'due') runIn(0);
+  });
+
   runIn(0);
   return {
     wake: () => runIn(0),
@@ -61,6 +65,7 @@ export const keepInSync = (
       isStopped = true;
       clearTimeout(timer);
       unsubscribe();
+      stopWatching();
     },
   };
 };

@@ -9,11 +9,12 @@ import {
 import { pack } from '@/domain/sync/packing';
 import type { Reader } from '@/services/database/connection';
 import { unnamedMedia } from '@/services/library/namedMedia';
-import { KINDS, selectRecords } from '@/services/library/tables';
+import { selectRecords } from '@/services/library/tables';
 import { type ReadFile, SyncFailure } from './syncStore';
 import {
   BATCH_SIZE,
   forEachBatch,
+  kindsIn,
   loadVersions,
   type Round,
   strikeOff,
@@ -60,7 +61,10 @@ const fileReader =
     const released = await library.read((sql) => unnamedMedia(sql, [path]));
     if (released.length === 0) return null;
     // Sent as it is, the outdated record could outlive its file elsewhere.
-    throw new SyncFailure('unreachable', 'A card changed as it was being sent.');
+    throw new SyncFailure(
+      'unreachable',
+      'A card changed as it was being sent.',
+    );
   };
 
 const send = async (
@@ -82,8 +86,9 @@ const send = async (
 
 /** Deletions go first, since they make room in a full account. */
 export const pushQueue = async (round: Round): Promise<void> => {
+  const kinds = await kindsIn(round, 'syncQueue');
   for (const load of [queuedDeletions, queuedRecords]) {
-    for (const kind of KINDS) {
+    for (const kind of kinds) {
       await forEachBatch(
         round,
         (sql, afterId) => load(sql, kind, afterId),

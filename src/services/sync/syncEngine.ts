@@ -19,6 +19,8 @@ import type { Round } from './syncTables';
 export type Outcome =
   /** Sync is off, or paused on the free tier, or has yet to run. */
   | { name: 'idle' }
+  /** The student has changed something that calls for a round at once. */
+  | { name: 'due' }
   | { name: 'synced'; unreadable: number }
   | { name: 'failed'; message: string }
   | { name: 'signedOut' }
@@ -93,10 +95,10 @@ export const createSyncEngine = (
     return IDLE;
   };
 
-  const afterwardsIdle = (job: () => Promise<void>): Promise<void> =>
+  const thenDue = (job: () => Promise<void>): Promise<void> =>
     inTurn(async () => {
       await job();
-      report(IDLE);
+      report({ name: 'due' });
     });
 
   return {
@@ -106,15 +108,15 @@ export const createSyncEngine = (
       inTurn(async () => {
         if (restMs() === 0) report(await exchange().catch(recover).catch(fail));
       }),
-    turnOn: () => afterwardsIdle(() => library.write(switchOn)),
+    turnOn: () => thenDue(() => library.write(switchOn)),
     turnOff: async () => {
       // Out of turn: a round that is under way stops at its next checkpoint.
       await library.write((tx) => switchOff(tx, null));
-      await afterwardsIdle(store.signOut);
+      await thenDue(store.signOut);
     },
-    signIn: () => afterwardsIdle(store.signIn),
+    signIn: () => thenDue(store.signIn),
     mergeWith: (account) =>
-      afterwardsIdle(() =>
+      thenDue(() =>
         library.write(async (tx) => {
           await linkAccount(tx, account);
           await startOver(tx);

@@ -2,6 +2,7 @@ import type { Kind } from '@/domain/library/records';
 import type { Version } from '@/domain/sync/change';
 import { LIST, type Reader } from '@/services/database/connection';
 import type { Library } from '@/services/library/library';
+import { KINDS } from '@/services/library/tables';
 import type { Writer } from '@/services/library/writer';
 import type { SyncStore } from './syncStore';
 
@@ -22,6 +23,21 @@ export const idsOf = (rows: Rows): string[] => rows.map(({ id }) => id);
 
 export const idList = (rows: Rows): string => JSON.stringify(idsOf(rows));
 
+/** The kinds that have rows waiting there, parents first. */
+export const kindsIn = async (
+  { library }: Round,
+  table: 'syncQueue' | 'syncInbox',
+): Promise<Kind[]> => {
+  const rows = await library.read((sql) =>
+    sql.all<{ value: Kind }>(
+      `SELECT value FROM json_each(?)
+       WHERE EXISTS (SELECT 1 FROM ${table} WHERE kind = value) ORDER BY key`,
+      [JSON.stringify(KINDS)],
+    ),
+  );
+  return rows.map(({ value }) => value);
+};
+
 /** Walks rows in order of id, holding one batch in memory at a time. */
 export const forEachBatch = async <Row extends { id: string }>(
   round: Round,
@@ -35,6 +51,7 @@ export const forEachBatch = async <Row extends { id: string }>(
     if (!last) return;
     await round.checkpoint();
     await handle(batch);
+    if (batch.length < BATCH_SIZE) return;
     afterId = last.id;
   }
 };

@@ -60,7 +60,8 @@ export const downloadFile = async (
   const paths = pathsIn(record);
   const parts: Uint8Array[] = [];
   for (const [index, asset] of record?.fields?.files?.value.entries() ?? []) {
-    if (paths[index] === path) parts.push(await downloadPart(asset.downloadURL));
+    if (paths[index] === path)
+      parts.push(await downloadPart(asset.downloadURL));
   }
   if (parts.length <= 1) return parts[0] ?? null;
   const whole = new Uint8Array(parts.reduce((sum, one) => sum + one.length, 0));

@@ -83,7 +83,10 @@ const operationFor = async (
 };
 
 /** Resolves to false if another device got to one of the records first. */
-const modify = async (call: CallApi, operations: object[]): Promise<boolean> => {
+const modify = async (
+  call: CallApi,
+  operations: object[],
+): Promise<boolean> => {
   const result = await call('private/records/modify', RecordResults, {
     zoneID: ZONE,
     atomic: false,

@@ -1,0 +1,137 @@
+import { newQuestion } from '@/domain/library/newRecords';
+import type { Kind, Records } from '@/domain/library/records';
+import { EMPTY_SIDE } from '@/domain/library/sideContent';
+import { localDay } from '@/domain/schedule/day';
+import { renameDeck, setExamDate } from '@/services/library/commands/decks';
+import type { Library } from '@/services/library/library';
+import { findRecord, selectRecords } from '@/services/library/tables';
+import { addFile, addSmallDeck, newLog, newMask, pictureAt } from './devices';
+
+/** What the students did, to hold the final libraries against. */
+export interface History {
+  /** Each review that was not undone, and its question. */
+  reviews: Map<string, string>;
+  /** Each record made, as `kind id`, and its ancestors in the same form. */
+  made: Map<string, string[]>;
+  deleted: Set<string>;
+}
+
+export interface Dice {
+  below(limit: number): number;
+  pick<Item>(items: readonly Item[]): Item | undefined;
+}
+
+type Edit = (library: Library, dice: Dice, history: History) => Promise<void>;
+
+const onRandom =
+  <K extends Kind>(
+    kind: K,
+    edit: (record: Records[K], ...rest: Parameters<Edit>) => Promise<unknown>,
+  ): Edit =>
+  async (library, dice, history) => {
+    const record = dice.pick(
+      await library.read((sql) => selectRecords(sql, kind, 'ORDER BY id')),
+    );
+    if (record) await edit(record, library, dice, history);
+  };
+
+const noteQuestion = (
+  history: History,
+  id: string,
+  deckId: string,
+  imageId?: string,
+): void => {
+  const image = imageId ? [`images ${imageId}`, `masks ${id}`] : [];
+  history.made.set(`questions ${id}`, [`decks ${deckId}`, ...image]);
+};
+
+// Few guids, so that devices often import the same card.
+const importDeck: Edit = async (library, dice, history) => {
+  const ankiGuid = `guid${dice.below(3)}`;
+  const taken = await library.read((sql) =>
+    selectRecords(sql, 'questions', 'WHERE ankiGuid = ?', [ankiGuid]),
+  );
+  const { deckId, imageId, questionId } = await addSmallDeck(
+    library,
+    taken.length === 0 ? { ankiGuid, ankiOrd: 0 } : {},
+  );
+  history.made.set(`decks ${deckId}`, []);
+  history.made.set(`images ${imageId}`, [`decks ${deckId}`]);
+  noteQuestion(history, questionId, deckId, imageId);
+};
+
+const reuseImage = onRandom('images', async (image, library, _, history) => {
+  const id = library.newId();
+  const copy = pictureAt(image.localUri, id, image.deckId);
+  await library.write((tx) => tx.put('images', [copy]));
+  history.made.set(`images ${id}`, [`decks ${image.deckId}`]);
+});
+
+const drawMask = onRandom('images', async (image, library, _, history) => {
+  const id = library.newId();
+  await library.write(async (tx) => {
+    await tx.put('masks', [newMask(id, image.id)]);
+    await tx.put('questions', [newQuestion(id, image.deckId, tx.now)]);
+  });
+  noteQuestion(history, id, image.deckId, image.id);
+});
+
+const addBasicCard = onRandom('decks', async (deck, library, _, history) => {
+  const id = library.newId();
+  const front = { ...EMPTY_SIDE, audioUri: await addFile(library) };
+  const card = { ...newQuestion(id, deck.id, 0), maskId: null, front };
+  await library.write((tx) => tx.put('questions', [card]));
+  noteQuestion(history, id, deck.id);
+});
+
+const review = onRandom('questions', async ({ id }, library, dice, history) => {
+  const logId = library.newId();
+  await library.write(async (tx) => {
+    await tx.put('reviewLogs', [newLog(logId, id, tx.now)]);
+    await tx.patch('questions', id, {
+      state: 'review',
+      lastReviewedAt: tx.now,
+      uncappedDue: localDay(tx.now) + dice.below(40),
+    });
+  });
+  history.reviews.set(logId, id);
+});
+
+const editAnswer = onRandom('questions', async ({ id }, library, dice) => {
+  const added = dice.below(2) ? [await addFile(library)] : [];
+  const before = await library.read((sql) =>
+    findRecord(sql, 'answerExtras', id),
+  );
+  const shed = before?.imageUris.slice(0, dice.below(2)) ?? [];
+  const imageUris = [...(before?.imageUris.slice(shed.length) ?? []), ...added];
+  const text = `Note ${dice.below(99)}`;
+  const side = { ...EMPTY_SIDE, ...before, text, imageUris };
+  await library.write((tx) =>
+    tx.put('answerExtras', [{ ...side, id, questionId: id }]),
+  );
+  await library.discardMedia(shed);
+});
+
+const remove = (kind: Kind): Edit =>
+  onRandom(kind, async ({ id }, library, _, history) => {
+    await library.write((tx) => tx.remove(kind, [id]));
+    history.deleted.add(`${kind} ${id}`);
+    history.reviews.delete(id);
+  });
+
+/** Listed once for each share of the odds. */
+export const EDITS: readonly Edit[] = [
+  ...[importDeck, importDeck, importDeck, reuseImage, addBasicCard],
+  ...[drawMask, drawMask, review, review, review, review, review],
+  ...[editAnswer, editAnswer, editAnswer, editAnswer],
+  ...(['decks', 'images', 'masks', 'reviewLogs'] as const).map(remove),
+  onRandom('decks', ({ id }, library, dice) =>
+    renameDeck(library, id, `Deck ${dice.below(99)}`),
+  ),
+  onRandom('decks', ({ id }, library, dice) =>
+    setExamDate(library, id, localDay(library.now()) + dice.below(30)),
+  ),
+  onRandom('masks', ({ id }, library, dice) =>
+    library.write((tx) => tx.patch('masks', id, { x: dice.below(70) / 99 })),
+  ),
+];

@@ -1,0 +1,123 @@
+import { createSyncEngine } from '@/services/sync/syncEngine';
+import { loadSyncState } from '@/services/sync/syncState';
+import { SyncFailure } from '@/services/sync/syncStore';
+import { seededRandom } from '../seededRandom';
+import { openTestLibrary, setPaid } from '../testLibrary';
+import { checkSettled } from './checkSettled';
+import { type Device, openDevice, syncInTurn } from './devices';
+import { type MemoryStore, memoryCloud, memoryStore } from './memoryStore';
+import { type Dice, EDITS, type History } from './randomEdits';
+
+const STEPS = 160;
+const START = Date.UTC(2027, 0, 6);
+const HOUR_MS = 3_600_000;
+
+/** A device whose round can be held at any call to the store. */
+interface Phone extends Device<MemoryStore> {
+  /** Lets the held call go on, or fail. Unset while no round is under way. */
+  resume?: (failure?: Error) => void;
+  onHeld?: () => void;
+}
+
+/** Runs a round, or the one under way, up to its next call or its end. */
+const advance = (phone: Phone, failure?: Error): Promise<void> =>
+  new Promise((done) => {
+    const { resume } = phone;
+    phone.resume = undefined;
+    phone.onHeld = done;
+    if (resume) return resume(failure);
+    phone.store.delay = () =>
+      new Promise((go, fail) => {
+        phone.resume = (error) => (error ? fail(error) : go());
+        phone.onHeld?.();
+      });
+    void phone.engine.run().then(() => phone.onHeld?.());
+  });
+
+const interrupt = async (phone: Phone, failure: Error): Promise<void> => {
+  if (phone.resume) await advance(phone, failure);
+};
+
+const CUT_OFF = new SyncFailure('unreachable', 'Cut off');
+
+const MISHAPS: ((phone: Phone, dice: Dice) => Promise<unknown> | unknown)[] = [
+  (phone) => interrupt(phone, CUT_OFF),
+  (phone) => interrupt(phone, CUT_OFF),
+  (phone) => interrupt(phone, new SyncFailure('refused', 'Full')),
+  ({ library }, dice) => setPaid(library, dice.below(3) > 0),
+  ({ store }) => store.cloud.era++,
+  ({ library }, dice) => {
+    library.clock.now += (dice.below(97) - 48) * HOUR_MS;
+  },
+  async (phone, dice) => {
+    await interrupt(phone, CUT_OFF);
+    await (dice.below(3) ? phone.engine.turnOn() : phone.engine.turnOff());
+    await phone.engine.signIn();
+  },
+  async (phone) => {
+    await interrupt(phone, new Error('Killed'));
+    const { connection, disk, newId, clock } = phone.library;
+    const options = { connection, disk, newId, now: clock.now };
+    phone.library = await openTestLibrary(options);
+    phone.engine = createSyncEngine(phone.library, phone.store);
+    await phone.library.sweepMedia();
+  },
+];
+
+const settle = async (phones: Phone[]): Promise<void> => {
+  for (const phone of phones) {
+    await interrupt(phone, CUT_OFF);
+    phone.store.delay = () => undefined;
+    await setPaid(phone.library, true);
+    const { isOn } = await phone.library.read(loadSyncState);
+    if (!isOn) await phone.engine.turnOn();
+  }
+  await syncInTurn(...phones, ...phones, ...phones, ...phones);
+};
+
+/**
+ * Three devices edit at random while their rounds of sync interleave, fail and
+ * are killed. Rejects unless they then settle on the right library.
+ */
+export const simulate = async (seed: number): Promise<void> => {
+  const random = seededRandom(seed);
+  const dice: Dice = {
+    below: (limit) => Math.floor(random() * limit),
+    pick: (items) => items[dice.below(items.length)],
+  };
+  const newId = (): string => dice.below(2 ** 48).toString(16);
+  const history: History = {
+    reviews: new Map(),
+    made: new Map(),
+    deleted: new Set(),
+  };
+  const cloud = memoryCloud('ada', 3 + dice.below(20));
+  const phones: Phone[] = [];
+  for (const name of ['a', 'b', 'c']) {
+    // Half the runs keep the clocks level, so that stamps tie.
+    const now = START + (seed % 2) * dice.below(48 * HOUR_MS);
+    const first = await openTestLibrary();
+    await first.write((tx) =>
+      tx.run('UPDATE settings SET deviceId = ?', [name]),
+    );
+    const options = { now, newId, connection: first.connection };
+    phones.push(await openDevice(memoryStore(cloud), options));
+  }
+
+  for (let step = 0; step < STEPS; step += 1) {
+    const phone = dice.pick(phones) as Phone;
+    phone.library.clock.now += dice.below(3);
+    const roll = dice.below(100);
+    if (roll < 50) await dice.pick(EDITS)?.(phone.library, dice, history);
+    else if (roll < 60) await dice.pick(MISHAPS)?.(phone, dice);
+    else {
+      let calls = dice.below(20);
+      do await advance(phone);
+      while (phone.resume && calls-- > 0);
+    }
+  }
+
+  await settle(phones);
+  await checkSettled(phones, cloud, history);
+  for (const { library } of phones) await library.connection.close();
+};
