@@ -1,0 +1,55 @@
+import { z } from 'zod/mini';
+import { DAY_MS } from '@/domain/schedule/day';
+import {
+  MAX_EASE,
+  MAX_INTERVAL_DAYS,
+  MIN_EASE,
+} from '@/domain/schedule/scheduler';
+
+// What Anki has no place for travels where Anki does not look: in `notes.data`
+// and in one key of the collection's settings. It is gone once Anki has the
+// deck, so it can never be stale.
+
+const within = (min: number, max: number): z.ZodMiniNumber<number> =>
+  z.number().check(z.gte(min), z.lte(max));
+const days = within(0, MAX_INTERVAL_DAYS);
+const instant = z.int().check(z.gte(0), z.lte(1e14));
+const day = instant.check(z.multipleOf(DAY_MS));
+
+const exactCard = z.object({
+  imageId: z.optional(z.string()),
+  /** Of a review card: its date before the exam cap. */
+  reviewDay: z.optional(day),
+  intervalDays: days,
+  ease: within(MIN_EASE, MAX_EASE),
+  lastReviewedAt: z.nullable(instant),
+  /** Before and after each review, in turn. */
+  intervals: z.array(days),
+  audio: z.optional(
+    z.object({ audioMs: z.nullable(z.number()), audioPeaks: z.array(within(0, 1)) }),
+  ),
+});
+
+const deckSettings = z.object({
+  examDate: z.nullable(day),
+  examSetOn: z.nullable(day),
+  intensity: z.enum(['light', 'normal', 'intense']),
+});
+
+export type ExactCard = z.infer<typeof exactCard>;
+export type DeckSettings = z.infer<typeof deckSettings>;
+
+export const readExactCard = (noteData: string): ExactCard | undefined => {
+  if (!noteData.startsWith('{"coverslip"')) return undefined;
+  try {
+    return exactCard.safeParse(JSON.parse(noteData).coverslip).data;
+  } catch {
+    return undefined;
+  }
+};
+
+export const writeExactCard = (coverslip: ExactCard): string =>
+  JSON.stringify({ coverslip });
+
+export const readDeckSettings = (value: unknown): DeckSettings | undefined =>
+  deckSettings.safeParse(value).data;

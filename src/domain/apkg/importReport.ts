@@ -1,0 +1,51 @@
+import { FREE_QUESTIONS } from '@/domain/quota/quota';
+import { countOf } from '@/utils/countOf';
+
+export interface ImportReport {
+  /** Cards that came in. */
+  questions: number;
+  deckIds: string[];
+  /** Notes of a kind that is not supported. */
+  unsupportedNotes: number;
+  /** Notes of a supported kind, with no picture or mask to ask. */
+  unusableNotes: number;
+  /** Cards with nothing to ask, on notes whose other cards have something. */
+  emptyCards: number;
+  duplicates: number;
+  overQuota: number;
+  reshaped: number;
+  suspended: number;
+  shrunkPictures: number;
+  /** Names of files that are absent, remote or unreadable. */
+  missingFiles: string[];
+}
+
+export const skippedNotes = (report: ImportReport): number =>
+  report.unsupportedNotes + report.unusableNotes;
+
+const NAMES_SHOWN = 3;
+const NAME_LENGTH = 40;
+
+const someNames = (names: readonly string[]): string =>
+  names
+    .slice(0, NAMES_SHOWN)
+    .map((name) => (name.length > NAME_LENGTH ? `${name.slice(0, NAME_LENGTH)}…` : name))
+    .join(', ') + (names.length > NAMES_SHOWN ? ' and others' : '');
+
+/** A sentence for each thing that was left out or changed. */
+export const importRemarks = (report: ImportReport): string[] => {
+  const remarks: [number, string, string][] = [
+    [report.overQuota, 'card', `left out: the free tier holds ${FREE_QUESTIONS} questions.`],
+    [report.duplicates, 'card', 'already in your library, and left unchanged.'],
+    [report.unsupportedNotes, 'note', 'skipped: only image occlusion and basic notes are supported.'],
+    [report.unusableNotes, 'note', 'skipped: the picture, mask or question is missing.'],
+    [report.emptyCards, 'card', 'left out: there is nothing to ask.'],
+    [report.missingFiles.length, 'file', `missing or unreadable: ${someNames(report.missingFiles)}.`],
+    [report.reshaped, 'mask', 'changed from another shape to a rectangle.'],
+    [report.shrunkPictures, 'picture', 'made smaller.'],
+    [report.suspended, 'card', 'suspended in Anki, and never due here.'],
+  ];
+  return remarks
+    .filter(([count]) => count > 0)
+    .map(([count, noun, rest]) => `${countOf(count, noun)} ${rest}`);
+};

@@ -1,0 +1,9 @@
+export const MEGABYTE = 1_000_000;
+
+/** jszip holds an archive in memory. */
+export const MAX_PACKAGE_BYTES = 250 * MEGABYTE;
+/** Of the collection or of one media file, once unpacked. */
+export const MAX_ENTRY_BYTES = 250 * MEGABYTE;
+export const MAX_UNPACKED_BYTES = 1000 * MEGABYTE;
+/** Leaves room for what the estimate of an exported package misses. */
+export const EXPORT_PART_BYTES = 220 * MEGABYTE;

@@ -1,0 +1,114 @@
+import { FIELD_SEPARATOR, type NoteType } from '@/domain/apkg/ankiRows';
+import { type DeckSettings, readDeckSettings } from '@/domain/apkg/exactValues';
+import type { AnkiCalendar } from '@/domain/apkg/scheduleFromAnki';
+import { DAY_MS, localDay, MINUTE_MS } from '@/domain/schedule/day';
+import type { Reader } from '@/services/database/connection';
+import { Problem } from '@/utils/problems';
+import { PROBLEMS } from './problems';
+import { numberIn, textIn } from './protobuf';
+
+/** Everything in a collection but its notes, cards and reviews. */
+export interface Catalogue {
+  noteTypes: Map<string, NoteType>;
+  /** With `::` between subdecks. */
+  deckNames: Map<string, string>;
+  calendar: AnkiCalendar;
+  deckSettings: DeckSettings | undefined;
+}
+
+type Listings = Pick<Catalogue, 'noteTypes' | 'deckNames'> & {
+  settings: Record<string, unknown>;
+};
+
+interface ColRow extends Record<'conf' | 'models' | 'decks', string> {
+  crt: number;
+  ver: number;
+}
+
+interface JsonNoteType {
+  type?: number;
+  originalStockKind?: number;
+  flds: { name: string; tag?: number | null }[];
+  tmpls: { qfmt: string; afmt: string }[];
+}
+
+const JSON_SCHEMA = 11;
+const TABLE_SCHEMA = 18;
+
+const mapJson = <Value, Result>(
+  json: string,
+  convert: (value: Value) => Result,
+): Map<string, Result> =>
+  new Map(
+    Object.entries<Value>(JSON.parse(json)).map(([id, value]) => [id, convert(value)]),
+  );
+
+const fromJson = (col: ColRow): Listings => ({
+  settings: JSON.parse(col.conf || '{}'),
+  deckNames: mapJson(col.decks, (deck: { name: string }) => String(deck.name)),
+  noteTypes: mapJson(col.models, (type: JsonNoteType) => ({
+    isCloze: Number(type.type) === 1,
+    stockKind: type.originalStockKind ?? 0,
+    fields: type.flds.map(({ name, tag = null }) => ({ name: name.trim(), tag })),
+    templates: type.tmpls.map(({ qfmt, afmt }) => ({ front: qfmt ?? '', back: afmt ?? '' })),
+  })),
+});
+
+// Only plain reads: SQLite lacks the collation that Anki gives these names.
+const fromTables = async (sql: Reader): Promise<Listings> => {
+  type Row = { id: string; name: string; config: Uint8Array | null };
+  const rowsOf = async (id: string, from: string): Promise<(Row & { config: Uint8Array })[]> =>
+    (await sql.all<Row>(`SELECT CAST(${id} AS TEXT) AS id, name, config FROM ${from}`)).map(
+      (row) => ({ ...row, config: row.config ?? new Uint8Array() }),
+    );
+  const noteTypes = new Map<string, NoteType>();
+  for (const { id, config } of await rowsOf('id', 'notetypes')) {
+    noteTypes.set(id, {
+      isCloze: numberIn(config, 1) === 1,
+      stockKind: numberIn(config, 9) ?? 0,
+      fields: [],
+      templates: [],
+    });
+  }
+  for (const { id, name, config } of await rowsOf('ntid', 'fields ORDER BY ntid, ord')) {
+    noteTypes.get(id)?.fields.push({ name, tag: numberIn(config, 10) ?? null });
+  }
+  for (const { id, config } of await rowsOf('ntid', 'templates ORDER BY ntid, ord')) {
+    noteTypes.get(id)?.templates.push({ front: textIn(config, 1), back: textIn(config, 2) });
+  }
+  const decks = await sql.all<Omit<Row, 'config'>>(
+    'SELECT CAST(id AS TEXT) AS id, name FROM decks NOT INDEXED',
+  );
+  const settings = await sql.all<{ name: string; json: string }>(
+    `SELECT key AS name, CAST(val AS TEXT) AS json FROM config
+     WHERE key IN ('schedVer', 'creationOffset')`,
+  );
+  return {
+    noteTypes,
+    deckNames: new Map(decks.map(({ id, name }) => [id, name.replaceAll(FIELD_SEPARATOR, '::')])),
+    settings: Object.fromEntries(settings.map(({ name, json }) => [name, JSON.parse(json)])),
+  };
+};
+
+const firstDayOf = (createdAt: number, minutesWest: unknown): number =>
+  typeof minutesWest === 'number'
+    ? Math.floor((createdAt - minutesWest * MINUTE_MS) / DAY_MS) * DAY_MS
+    : localDay(createdAt);
+
+export const readCatalogue = async (sql: Reader): Promise<Catalogue> => {
+  const [col] = await sql.all<ColRow>('SELECT crt, ver, conf, models, decks FROM col');
+  if (!col) throw new Problem(PROBLEMS.damaged);
+  if (col.ver > JSON_SCHEMA && col.ver !== TABLE_SCHEMA) {
+    throw new Problem(PROBLEMS.unknownVersion);
+  }
+  const { settings, ...listings } =
+    col.ver === TABLE_SCHEMA ? await fromTables(sql) : fromJson(col);
+  return {
+    ...listings,
+    deckSettings: readDeckSettings(settings.coverslip),
+    calendar: {
+      firstDay: firstDayOf(col.crt * 1000, settings.creationOffset),
+      isFirstScheduler: settings.schedVer !== 2,
+    },
+  };
+};

@@ -1,0 +1,117 @@
+import type { DeckSettings } from '@/domain/apkg/exactValues';
+import { isSameRect, rectKey } from '@/domain/apkg/shapes';
+import { newDeck, newImage } from '@/domain/library/newRecords';
+import type { Fields, ImageItem } from '@/domain/library/records';
+import type { Rect } from '@/domain/masks/rect';
+import { findRecord, selectRecords } from '@/services/library/tables';
+import type { Writer } from '@/services/library/writer';
+import { groupBy } from '@/utils/groupBy';
+import { memoize } from '@/utils/memoize';
+import type { Pace } from '../pace';
+import type { FoundCard } from './findCards';
+import type { GatheredCard } from './gatherCards';
+
+export interface Placing {
+  tx: Writer;
+  newId(): string;
+  pace: Pace;
+}
+
+/** A card joins the deck that has its deck's name. Resolves to ids by name. */
+export const placeInDecks = async (
+  { tx, newId }: Placing,
+  cards: readonly GatheredCard[],
+  settings: DeckSettings | undefined,
+): Promise<Map<string, string>> => {
+  const stored = await selectRecords(tx, 'decks', 'ORDER BY createdAt');
+  const byName = new Map(stored.map((deck) => [deck.name, deck]));
+  const ids = new Map<string, string>();
+  const changed: Fields<'decks'>[] = [];
+  for (const [name, members] of groupBy(cards, (card) => card.deckName)) {
+    const known = byName.get(name);
+    const deck = known ?? { ...newDeck(newId(), name), ...settings };
+    const hides = members.some(({ content }) => content.picture?.hidesOthers);
+    if (!known || (hides && !known.hideOthers)) changed.push({ ...deck, hideOthers: hides });
+    ids.set(name, deck.id);
+  }
+  await tx.put('decks', changed);
+  return ids;
+};
+
+const rectsOfCard = ({ content }: FoundCard): Rect[] =>
+  content.picture ? content.shapes.map((shape) => shape.rect) : [];
+
+const coversAmong = (siblings: readonly FoundCard[], kept: readonly Rect[]): Rect[] => {
+  const masks = siblings.flatMap(rectsOfCard);
+  const drawn = [...kept, ...siblings.flatMap(({ content }) => content.picture?.covers ?? [])];
+  const distinct = new Map(drawn.map((rect) => [rectKey(rect), rect]));
+  return [...distinct.values()].filter((rect) => !masks.some((mask) => isSameRect(mask, rect)));
+};
+
+const captionAmong = (siblings: readonly FoundCard[]): string | null => {
+  const lines = siblings.flatMap(({ content: { picture } }) =>
+    picture ? [picture.header, ...picture.labels] : [],
+  );
+  return [...new Set(lines)].filter(Boolean).join('\n') || null;
+};
+
+// Masks drawn on an exported copy don't fit a picture that is framed here.
+const canJoin = (image: ImageItem, picture: GatheredCard['picture']): boolean =>
+  image.crop === null &&
+  image.rotation === 0 &&
+  image.width === picture?.width &&
+  image.height === picture.height;
+
+/**
+ * Gives each masked card an image: the one that its siblings came in on
+ * earlier, or a new one. `found` is every card of the package, and `known` has
+ * the image of each card in the library, by key.
+ */
+export const placeOnImages = async (
+  { tx, newId, pace }: Placing,
+  cards: readonly GatheredCard[],
+  deckIds: ReadonlyMap<string, string>,
+  found: readonly FoundCard[],
+  known: ReadonlyMap<string, string | null>,
+): Promise<Map<GatheredCard, Fields<'masks'>>> => {
+  const siblingsByImage = groupBy(found, (card) => card.imageKey);
+  const nextAfter = async (query: string, id: string): Promise<{ next: number }> =>
+    (await tx.all<{ next: number }>(query, [id]))[0] ?? { next: 0 };
+  const positionIn = memoize((deckId: string) =>
+    nextAfter('SELECT ifnull(max(position) + 1, 0) AS next FROM images WHERE deckId = ?', deckId),
+  );
+  const images: Fields<'images'>[] = [];
+  const masks = new Map<GatheredCard, Fields<'masks'>>();
+
+  for (const [imageKey, members] of groupBy(cards, (card) => card.imageKey)) {
+    const { picture, deckName = '' } = members[0] ?? {};
+    if (!picture) continue;
+    await pace.step();
+    const deckId = deckIds.get(deckName) ?? '';
+    const siblings = siblingsByImage.get(imageKey) ?? [];
+    const earlierId = siblings.map(({ key }) => known.get(key)).find(Boolean);
+    const earlier = earlierId ? await findRecord(tx, 'images', earlierId) : null;
+    const joined = earlier?.deckId === deckId && canJoin(earlier, picture) ? earlier : null;
+    const image = joined ?? {
+      ...newImage({
+        ...picture,
+        id: newId(),
+        deckId,
+        source: 'apkg',
+        position: (await positionIn(deckId)).next++,
+      }),
+      caption: captionAmong(siblings),
+    };
+    images.push({ ...image, awaitingMasks: false, covers: coversAmong(siblings, image.covers) });
+    const order = joined
+      ? await nextAfter('SELECT max("order") + 1 AS next FROM masks WHERE imageId = ?', image.id)
+      : { next: 0 };
+    for (const card of members) {
+      const [first, ...moreRects] = rectsOfCard(card);
+      if (!first) continue;
+      masks.set(card, { ...first, moreRects, id: newId(), imageId: image.id, order: order.next++ });
+    }
+  }
+  await tx.put('images', images);
+  return masks;
+};

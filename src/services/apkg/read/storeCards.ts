@@ -1,0 +1,65 @@
+import { QUEUE } from '@/domain/apkg/ankiRows';
+import { historyFromAnki, scheduleFromAnki } from '@/domain/apkg/scheduleFromAnki';
+import type { Fields } from '@/domain/library/records';
+import { hasContent } from '@/domain/library/sideContent';
+import { chunks } from '@/utils/chunks';
+import type { Collection } from './collection';
+import type { GatheredCard } from './gatherCards';
+import type { Placing } from './placeCards';
+
+const CARDS_AT_ONCE = 200;
+const LOGS_AT_ONCE = 2000;
+
+interface Places {
+  deckIds: ReadonlyMap<string, string>;
+  masks: ReadonlyMap<GatheredCard, Fields<'masks'>>;
+}
+
+/** Writes each card's mask, question, answer and history. */
+export const storeCards = async (
+  { tx, newId, pace }: Placing,
+  cards: readonly GatheredCard[],
+  { deckIds, masks }: Places,
+  { calendar, reviewsByCard }: Collection,
+): Promise<void> => {
+  // New cards keep Anki's order, behind those that are already waiting.
+  const position = ({ card }: GatheredCard): number => (card.odid ? card.odue : card.due);
+  const line = cards.filter(({ card }) => card.type === 0).sort((a, b) => position(a) - position(b));
+  const placeInLine = new Map(line.map((card, index) => [card, tx.now + index]));
+
+  let done = 0;
+  for (const batch of chunks(cards, CARDS_AT_ONCE)) {
+    const questions: Fields<'questions'>[] = [];
+    const answers: Fields<'answerExtras'>[] = [];
+    const logs: Fields<'reviewLogs'>[] = [];
+    for (const gathered of batch) {
+      const { card, exact, answer } = gathered;
+      const maskId = masks.get(gathered)?.id ?? null;
+      const id = maskId ?? newId();
+      const history = historyFromAnki(reviewsByCard.get(card.id) ?? [], calendar, exact);
+      const schedule = scheduleFromAnki(card, history, calendar, exact);
+      questions.push({
+        ...schedule,
+        uncappedDue: placeInLine.get(gathered) ?? schedule.uncappedDue,
+        id,
+        maskId,
+        createdAt: tx.now - cards.length + done++,
+        deckId: deckIds.get(gathered.deckName) ?? '',
+        front: gathered.front,
+        suspended: card.queue === QUEUE.suspended,
+        ankiGuid: gathered.guid,
+        ankiOrd: card.ord,
+      });
+      if (hasContent(answer)) answers.push({ ...answer, id, questionId: id });
+      for (const review of history) logs.push({ ...review, id: newId(), questionId: id });
+    }
+    await tx.put('masks', batch.flatMap((card) => masks.get(card) ?? []));
+    await tx.put('questions', questions);
+    await tx.put('answerExtras', answers);
+    for (const some of chunks(logs, LOGS_AT_ONCE)) {
+      await pace.step();
+      await tx.put('reviewLogs', some);
+    }
+    await pace.step(done / cards.length);
+  }
+};

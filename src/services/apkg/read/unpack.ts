@@ -1,0 +1,104 @@
+import { buf as crc32 } from 'crc-32';
+import { Decompress } from 'fzstd';
+import type { JSZipObject, JSZipStreamHelper } from 'jszip';
+import { Problem } from '@/utils/problems';
+import { drain } from '../drain';
+import { MAX_ENTRY_BYTES, MAX_UNPACKED_BYTES } from '../limits';
+import type { Pace } from '../pace';
+import { PROBLEMS } from './problems';
+
+/** What jszip's entries have beyond its typings. An empty one has no sizes. */
+interface Entry extends JSZipObject {
+  _data: { uncompressedSize?: number; crc32?: number };
+  internalStream(type: 'uint8array'): JSZipStreamHelper<Uint8Array>;
+}
+
+export const statedSize = (entry: JSZipObject): number => {
+  const size = (entry as Entry)._data?.uncompressedSize ?? 0;
+  // jszip reads the size as a signed number.
+  return size < 0 ? size >>> 0 : size;
+};
+
+export const refuseIfTooLarge = (sizes: readonly number[]): void => {
+  if (sizes.some((size) => size > MAX_ENTRY_BYTES)) {
+    throw new Problem(PROBLEMS.unpacksTooLarge(MAX_ENTRY_BYTES));
+  }
+  if (sizes.reduce((sum, size) => sum + size, 0) > MAX_UNPACKED_BYTES) {
+    throw new Problem(PROBLEMS.unpacksTooLarge(MAX_UNPACKED_BYTES));
+  }
+};
+
+const unzip = async (entry: Entry, pace: Pace): Promise<Uint8Array> => {
+  // `set` throws as soon as an entry outgrows the size that it states.
+  const bytes = new Uint8Array(statedSize(entry));
+  if (bytes.length === 0) return bytes;
+  let length = 0;
+  let checksum = 0;
+  await drain(entry.internalStream('uint8array'), pace, (piece) => {
+    bytes.set(piece, length);
+    length += piece.length;
+    checksum = crc32(piece, checksum);
+  });
+  if (checksum !== entry._data.crc32) throw new Problem(PROBLEMS.damaged);
+  return bytes;
+};
+
+const ZSTD_BLOCK_BYTES = 2 ** 17;
+/** zstd's own default limit. The decoder allocates a window before it reads. */
+const MAX_WINDOW_LOG = 27;
+
+/**
+ * The most that a zstd frame can unpack to, from its block headers (RFC 8878).
+ * Anki's frames don't state their size, and fzstd has no limit of its own.
+ */
+const zstdBound = (frame: Uint8Array): number => {
+  const byte = (index: number): number => frame[index] ?? 0;
+  const [flags, sizeFlag] = [byte(4), byte(4) >> 6];
+  const isOneSegment = (flags >> 5) & 1;
+  const sizeAt = 6 - isOneSegment + ([0, 1, 2, 4][flags & 3] ?? 0);
+  let at = sizeAt + (sizeFlag ? 1 << sizeFlag : isOneSegment);
+  const window = isOneSegment
+    ? frame.subarray(sizeAt, at).reduceRight((sum, part) => sum * 256 + part, 0)
+    : 2 ** (10 + (byte(5) >> 3));
+  if (window > 2 ** MAX_WINDOW_LOG) return Number.POSITIVE_INFINITY;
+  let bound = 0;
+  for (let isLast = false; !isLast && at < frame.length; ) {
+    const header = byte(at) | (byte(at + 1) << 8) | (byte(at + 2) << 16);
+    const [kind, size] = [(header >> 1) & 3, header >> 3];
+    isLast = (header & 1) === 1;
+    bound += kind === 2 ? ZSTD_BLOCK_BYTES : size;
+    at += 3 + (kind === 1 ? 1 : size);
+  }
+  return bound;
+};
+
+const ZSTD_MAGIC = [0x28, 0xb5, 0x2f, 0xfd].join();
+const ZSTD_SLICE = 2 ** 18;
+
+const unzstd = async (frame: Uint8Array, pace: Pace): Promise<Uint8Array> => {
+  if (frame.subarray(0, 4).join() !== ZSTD_MAGIC) throw new Problem(PROBLEMS.damaged);
+  const bound = zstdBound(frame);
+  refuseIfTooLarge([bound]);
+  const bytes = new Uint8Array(bound);
+  let length = 0;
+  const decoder = new Decompress((piece) => {
+    bytes.set(piece, length);
+    length += piece.length;
+  });
+  for (let at = 0; at < frame.length; at += ZSTD_SLICE) {
+    const end = at + ZSTD_SLICE;
+    decoder.push(frame.subarray(at, end), end >= frame.length);
+    await pace.step(at / frame.length);
+  }
+  // A copy, since native code may take a view for its whole buffer.
+  return length === bound ? bytes : bytes.slice(0, length);
+};
+
+export const unpack = async (
+  entry: JSZipObject,
+  isZstd: boolean,
+  pace: Pace,
+): Promise<Uint8Array> => {
+  const bytes = await unzip(entry as Entry, pace.between(0, isZstd ? 0.2 : 1));
+  return isZstd && bytes.length > 0 ? unzstd(bytes, pace.between(0.2, 1)) : bytes;
+};

@@ -1,0 +1,74 @@
+import { sha1 } from 'js-sha1';
+import type { FieldContent } from '@/domain/apkg/htmlText';
+import type { ImageItem, SideContent } from '@/domain/library/records';
+import { mediaFileName } from '@/services/media/mediaFiles';
+import { memoize } from '@/utils/memoize';
+import type { ApkgParts } from '../apkgParts';
+
+export interface ExportedFile {
+  /** Plain ASCII, and the same in every export. */
+  name: string;
+  path: string;
+  /** 0 for a file that is missing. */
+  size: number;
+}
+
+/** What one card takes along. */
+export interface CardMedia {
+  picture: ExportedFile | null;
+  front: FieldContent;
+  answer: FieldContent;
+  files: ExportedFile[];
+}
+
+export interface ExportMedia {
+  of(image: ImageItem | undefined, front: SideContent | null, answer: SideContent | undefined): Promise<CardMedia>;
+  /** Framed copies, to discard once the export is over. */
+  temporary: string[];
+}
+
+const ankiName = (path: string): string => `coverslip-${mediaFileName(path)}`;
+
+const soundsOf = (side: SideContent): string[] =>
+  side.audioUri ? [side.audioUri, ...side.moreAudioUris] : side.moreAudioUris;
+
+const contentOf = (side: SideContent | null | undefined): FieldContent => ({
+  text: side?.text ?? '',
+  images: side?.imageUris.map(ankiName) ?? [],
+  sounds: side ? soundsOf(side).map(ankiName) : [],
+});
+
+export const openExportMedia = ({ library, redraw }: ApkgParts): ExportMedia => {
+  const temporary: string[] = [];
+  const stored = memoize(
+    async (path: string): Promise<ExportedFile> => ({
+      name: ankiName(path),
+      path,
+      size: await library.files.size(path),
+    }),
+  );
+
+  // The frame is drawn in, so that what was cropped out is never shared.
+  const pictureOf = memoize(async (image: ImageItem): Promise<ExportedFile> => {
+    const { localUri, width, height, crop, rotation } = image;
+    const original = await stored(localUri);
+    if (original.size === 0 || (crop === null && rotation === 0)) return original;
+    const { path } = await redraw({ path: localUri, width, height, crop, rotation }, Math.max(width, height));
+    temporary.push(path);
+    const stem = sha1(JSON.stringify([localUri, crop, rotation]));
+    return { ...(await stored(path)), name: `coverslip-${stem}${path.slice(path.lastIndexOf('.'))}` };
+  });
+
+  return {
+    temporary,
+    of: async (image, front, answer) => {
+      const picture = image ? await pictureOf(image) : null;
+      const files = picture ? [picture] : [];
+      for (const side of [front, answer]) {
+        if (!side) continue;
+        for (const path of [...side.imageUris, ...soundsOf(side)]) files.push(await stored(path));
+      }
+      return { picture, files, front: contentOf(front), answer: contentOf(answer) };
+    },
+  };
+};

@@ -1,0 +1,64 @@
+import JSZip from 'jszip';
+import { COLLECTION_INDEXES, COLLECTION_SCHEMA, collectionRow } from '@/domain/apkg/emptyCollection';
+import type { Deck } from '@/domain/library/records';
+import { insertRows } from '@/services/database/insertRows';
+import { chunks } from '@/utils/chunks';
+import type { ApkgParts, PackageOutput } from '../apkgParts';
+import { drain } from '../drain';
+import type { Pace } from '../pace';
+import type { CardRows } from './cardRows';
+import type { ExportedFile } from './exportMedia';
+
+export interface PackageContent {
+  cards: CardRows[];
+  /** By name. */
+  files: Map<string, ExportedFile>;
+}
+
+const CARDS_AT_ONCE = 250;
+
+const collectionBytes = async (
+  { library, openScratch }: ApkgParts,
+  deck: Deck,
+  cards: readonly CardRows[],
+  pace: Pace,
+): Promise<Uint8Array> => {
+  const sql = await openScratch();
+  try {
+    await sql.exec(`${COLLECTION_SCHEMA} BEGIN`);
+    await insertRows(sql, 'INSERT INTO col', [collectionRow(deck, library.now())]);
+    for (const [index, batch] of chunks(cards, CARDS_AT_ONCE).entries()) {
+      await insertRows(sql, 'INSERT INTO notes', batch.map((rows) => rows.note));
+      await insertRows(sql, 'INSERT INTO cards', batch.map((rows) => rows.card));
+      await insertRows(sql, 'INSERT INTO revlog', batch.flatMap((rows) => rows.reviews));
+      await pace.step((index * CARDS_AT_ONCE) / cards.length);
+    }
+    await sql.exec(`${COLLECTION_INDEXES} COMMIT`);
+    return await sql.toBytes();
+  } finally {
+    await sql.close();
+  }
+};
+
+export const writePackage = async (
+  parts: ApkgParts,
+  deck: Deck,
+  { cards, files }: PackageContent,
+  output: PackageOutput,
+  pace: Pace,
+): Promise<void> => {
+  const zip = new JSZip();
+  zip.file('collection.anki21', await collectionBytes(parts, deck, cards, pace.between(0, 0.4)), {
+    compression: 'DEFLATE',
+    compressionOptions: { level: 1 },
+  });
+  const present = [...files.values()].filter((file) => file.size > 0);
+  const reading = pace.between(0.4, 0.6);
+  for (const [index, { path }] of present.entries()) {
+    // Stored as they are: pictures and sounds are compressed already.
+    zip.file(String(index), await parts.library.files.read(path));
+    await reading.step(index / present.length);
+  }
+  zip.file('media', JSON.stringify({ ...present.map((file) => file.name) }));
+  await drain(zip.generateInternalStream({ type: 'uint8array' }), pace.between(0.6, 1), output.write);
+};
