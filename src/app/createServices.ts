@@ -1,6 +1,10 @@
 import { randomUUID } from 'expo-crypto';
+
 import { gateAnalytics } from '@/services/analytics/analytics';
 import { eventSink } from '@/services/analytics/eventSink';
+
+import { openAnkiPackages } from '@/services/apkg/deviceApkg';
+
 import { openDeviceBilling } from '@/services/billing/deviceBilling';
 import { openDeviceDatabase } from '@/services/database/deviceDatabase';
 import { openLibrary } from '@/services/library/library';
@@ -34,6 +38,7 @@ export const createServices = async (): Promise<Services> => {
     systemTracking,
     reminder: deviceReminder,
     widgets: deviceWidgets,
+    ankiPackages: openAnkiPackages(library),
     billing: openDeviceBilling(),
     network: openDeviceNetwork(),
     library,

@@ -1,5 +1,9 @@
 import { createContext, useContext } from 'react';
+
 import type { Analytics } from '@/services/analytics/analytics';
+
+import type { AnkiPackages } from '@/services/apkg/deviceApkg';
+
 import type { Billing } from '@/services/billing/billing';
 import type { Library } from '@/services/library/library';
 import type { Network } from '@/services/network/network';
@@ -9,6 +13,7 @@ import type { SystemTracking } from '@/services/tracking/tracking';
 import type { Widgets } from '@/services/widgets/widgets';
 
 export interface Services {
+  ankiPackages: AnkiPackages;
   library: Library;
   /** Loads the engine on first use. Null in a build without a container. */
   openSync: (() => SyncEngine) | null;

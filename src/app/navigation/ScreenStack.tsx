@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { DeckDetailScreen } from '@/features/decks/screens/DeckDetailScreen';
 import { MaskEditorScreen } from '@/features/editor/screens/MaskEditorScreen';
+import { ApkgImportScreen } from '@/features/import/apkg/ApkgImportScreen';
 import { PaywallScreen } from '@/features/paywall/screens/PaywallScreen';
 import { StudyScreen } from '@/features/study/screens/StudyScreen';
 import { rootNavigation } from '@/navigation/rootNavigation';
@@ -26,6 +27,7 @@ export const ScreenStack = (): ReactElement => (
   >
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="ApkgImport" component={ApkgImportScreen} />
       <Stack.Screen name="DeckDetail" component={DeckDetailScreen} />
       <Stack.Screen
         name="MaskEditor"

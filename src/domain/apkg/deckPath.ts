@@ -26,7 +26,10 @@ export const ankiDeckName = (name: string): string =>
 
 const MOST_FILE_LETTERS = 50;
 
-export const packageFileName = (deckName: string, part: number | null): string => {
+export const packageFileName = (
+  deckName: string,
+  part: number | null,
+): string => {
   const safe = deckName.replace(/[^\p{L}\p{M}\p{N}_-]+/gu, ' ').trim();
   const stem = [...safe].slice(0, MOST_FILE_LETTERS).join('').trim() || 'Deck';
   return part === null ? `${stem}.apkg` : `${stem} part ${part}.apkg`;

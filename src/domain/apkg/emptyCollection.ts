@@ -14,7 +14,8 @@ export const DECK_ID = 1_767_225_600_003;
 
 const integers = (names: string): string =>
   names.replace(/\w+/g, '"$&" INTEGER NOT NULL');
-const texts = (names: string): string => names.replace(/\w+/g, '$& TEXT NOT NULL');
+const texts = (names: string): string =>
+  names.replace(/\w+/g, '$& TEXT NOT NULL');
 
 /** Schema 11, which every version of Anki reads. */
 export const COLLECTION_SCHEMA = `
@@ -77,12 +78,17 @@ const NOTE_TYPES = {
     OCCLUSION_TYPE_ID,
     'Image Occlusion (Coverslip)',
     ['Occlusion', 'Image', 'Header', 'Back Extra', 'Comments'],
-    [MASKED_PICTURE, `${MASKED_PICTURE}\n{{#Back Extra}}<p>{{Back Extra}}</p>{{/Back Extra}}`],
+    [
+      MASKED_PICTURE,
+      `${MASKED_PICTURE}\n{{#Back Extra}}<p>{{Back Extra}}</p>{{/Back Extra}}`,
+    ],
   ),
-  [BASIC_TYPE_ID]: noteType(BASIC_TYPE_ID, 'Basic (Coverslip)', ['Front', 'Back'], [
-    '{{Front}}',
-    '{{FrontSide}}<hr id="answer">{{Back}}',
-  ]),
+  [BASIC_TYPE_ID]: noteType(
+    BASIC_TYPE_ID,
+    'Basic (Coverslip)',
+    ['Front', 'Back'],
+    ['{{Front}}', '{{FrontSide}}<hr id="answer">{{Back}}'],
+  ),
 };
 
 const PRESET = {
@@ -93,7 +99,13 @@ const PRESET = {
   maxTaken: 60,
   autoplay: true,
   timer: 0,
-  new: { delays: [1, 10], ints: [1, 4, 0], initialFactor: 2500, order: 1, perDay: 20 },
+  new: {
+    delays: [1, 10],
+    ints: [1, 4, 0],
+    initialFactor: 2500,
+    order: 1,
+    perDay: 20,
+  },
   rev: { ease4: 1.3, hardFactor: 1.2, ivlFct: 1, maxIvl: 36_500, perDay: 200 },
   lapse: { delays: [10], leechAction: 1, leechFails: 8, minInt: 1, mult: 0 },
 };

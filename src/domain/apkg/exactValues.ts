@@ -26,7 +26,10 @@ const exactCard = z.object({
   /** Before and after each review, in turn. */
   intervals: z.array(days),
   audio: z.optional(
-    z.object({ audioMs: z.nullable(z.number()), audioPeaks: z.array(within(0, 1)) }),
+    z.object({
+      audioMs: z.nullable(z.number()),
+      audioPeaks: z.array(within(0, 1)),
+    }),
   ),
 });
 

@@ -12,10 +12,14 @@ type HasFile = (name: string) => boolean;
 
 // Anki names a formula's picture after the SHA-1 of its source.
 const formulaPicture = (tag: string, html: string, has: HasFile): string => {
-  const bare = html.replace(/<br( \/)?>|<div>/gi, '\n').replace(/<[^<>]*>/g, '');
+  const bare = html
+    .replace(/<br( \/)?>|<div>/gi, '\n')
+    .replace(/<[^<>]*>/g, '');
   const body = decodeHTML(bare).replaceAll('\u00a0', ' ');
   const source =
-    { $: `$${body}$`, $$: `\\begin{displaymath}${body}\\end{displaymath}` }[tag] ?? body;
+    { $: `$${body}$`, $$: `\\begin{displaymath}${body}\\end{displaymath}` }[
+      tag
+    ] ?? body;
   const stem = `latex-${sha1(source)}`;
   const name = [`${stem}.png`, `${stem}.svg`].find(has);
   return name ? `<img src="${name}">` : '';
@@ -46,7 +50,10 @@ export const readField = (
 };
 
 export const joinContent = (parts: readonly FieldContent[]): FieldContent => ({
-  text: parts.map((part) => part.text).filter(Boolean).join('\n\n'),
+  text: parts
+    .map((part) => part.text)
+    .filter(Boolean)
+    .join('\n\n'),
   images: parts.flatMap((part) => part.images),
   sounds: parts.flatMap((part) => part.sounds),
 });

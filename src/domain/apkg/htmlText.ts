@@ -77,8 +77,16 @@ export const htmlText = (html: string): FieldContent => {
       const isUnseen =
         parent?.isUnseen || UNSEEN.has(tag) || /display:\s*none/.test(style);
       const keepsSpaces =
-        parent?.keepsSpaces || tag === 'pre' || /white-space:\s*pre/.test(style);
-      open.push({ tag, isUnseen, keepsSpaces, items: 0, firstPiece: pieces.length });
+        parent?.keepsSpaces ||
+        tag === 'pre' ||
+        /white-space:\s*pre/.test(style);
+      open.push({
+        tag,
+        isUnseen,
+        keepsSpaces,
+        items: 0,
+        firstPiece: pieces.length,
+      });
       if (isUnseen) return;
       if (src && tag === 'img') images.push(src);
       if (src && SOUNDS.has(tag)) sounds.push(src);
@@ -87,7 +95,9 @@ export const htmlText = (html: string): FieldContent => {
     ontext: (text) => {
       const element = open.at(-1);
       if (element?.isUnseen) return;
-      const seen = element?.keepsSpaces ? text : text.replace(/\s+/g, ' ').trim();
+      const seen = element?.keepsSpaces
+        ? text
+        : text.replace(/\s+/g, ' ').trim();
       if (element?.keepsSpaces) write(text);
       else {
         if (/^\s/.test(text)) gap ||= ' ';

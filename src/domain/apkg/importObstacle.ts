@@ -15,7 +15,10 @@ export interface ImportObstacle {
 }
 
 /** Why no package can be imported now; null if one can. */
-export const importObstacle = (usage: Usage, now: number): ImportObstacle | null => {
+export const importObstacle = (
+  usage: Usage,
+  now: number,
+): ImportObstacle | null => {
   const allowedAt = nextImportAt(usage, now);
   if (allowedAt !== null) {
     const time = new Date(allowedAt).toLocaleTimeString(undefined, {

@@ -29,18 +29,32 @@ const NAME_LENGTH = 40;
 const someNames = (names: readonly string[]): string =>
   names
     .slice(0, NAMES_SHOWN)
-    .map((name) => (name.length > NAME_LENGTH ? `${name.slice(0, NAME_LENGTH)}…` : name))
+    .map((name) =>
+      name.length > NAME_LENGTH ? `${name.slice(0, NAME_LENGTH)}…` : name,
+    )
     .join(', ') + (names.length > NAMES_SHOWN ? ' and others' : '');
 
 /** A sentence for each thing that was left out or changed. */
 export const importRemarks = (report: ImportReport): string[] => {
   const remarks: [number, string, string][] = [
-    [report.overQuota, 'card', `left out: the free tier holds ${FREE_QUESTIONS} questions.`],
+    [
+      report.overQuota,
+      'card',
+      `left out: the free tier holds ${FREE_QUESTIONS} questions.`,
+    ],
     [report.duplicates, 'card', 'already in your library, and left unchanged.'],
-    [report.unsupportedNotes, 'note', 'skipped: only image occlusion and basic notes are supported.'],
-    [report.unusableNotes, 'note', 'skipped: the picture, mask or question is missing.'],
+    [
+      report.unsupportedNotes,
+      'note',
+      'of another type: only image occlusion and basic notes are supported.',
+    ],
+    [report.unusableNotes, 'note', 'with no picture, mask or card to ask.'],
     [report.emptyCards, 'card', 'left out: there is nothing to ask.'],
-    [report.missingFiles.length, 'file', `missing or unreadable: ${someNames(report.missingFiles)}.`],
+    [
+      report.missingFiles.length,
+      'file',
+      `missing or unreadable: ${someNames(report.missingFiles)}.`,
+    ],
     [report.reshaped, 'mask', 'changed from another shape to a rectangle.'],
     [report.shrunkPictures, 'picture', 'made smaller.'],
     [report.suspended, 'card', 'suspended in Anki, and never due here.'],

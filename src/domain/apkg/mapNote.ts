@@ -38,12 +38,17 @@ export type CardContent = { answer: FieldContent } & (
 /** A note's card by its `ord`; null if that card has nothing to ask. */
 export type CardsOfNote = (ord: number) => CardContent | null;
 /** Resolves to null for a kind of note that is not supported. */
-export type NoteMapper = (fields: readonly string[]) => Promise<CardsOfNote | null>;
+export type NoteMapper = (
+  fields: readonly string[],
+) => Promise<CardsOfNote | null>;
 
 const NO_CARDS: CardsOfNote = () => null;
 const ANY_SIZE: Size = { width: 1, height: 1 };
 
-const mediaOnly = (content: FieldContent): FieldContent => ({ ...content, text: '' });
+const mediaOnly = (content: FieldContent): FieldContent => ({
+  ...content,
+  text: '',
+});
 
 const builtInCards = async (
   type: NoteType,
@@ -51,13 +56,22 @@ const builtInCards = async (
   files: NoteFiles,
 ): Promise<CardsOfNote> => {
   const roles = [0, 1, 2, 3];
-  const tagged = roles.map((tag) => type.fields.findIndex((field) => field.tag === tag));
-  const [masksAt = 0, imageAt = 1, headerAt = 2, extraAt = 3] = tagged.includes(-1) ? roles : tagged;
-  const read = (index: number): FieldContent => readField(fields[index] ?? '', files.has);
+  const tagged = roles.map((tag) =>
+    type.fields.findIndex((field) => field.tag === tag),
+  );
+  const [masksAt = 0, imageAt = 1, headerAt = 2, extraAt = 3] = tagged.includes(
+    -1,
+  )
+    ? roles
+    : tagged;
+  const read = (index: number): FieldContent =>
+    readField(fields[index] ?? '', files.has);
   const [name] = read(imageAt).images;
   const written = parseOcclusions(fields[masksAt] ?? '');
   if (!name) return NO_CARDS;
-  const size = written.some(needsPictureSize) ? await files.sizeOf(name) : ANY_SIZE;
+  const size = written.some(needsPictureSize)
+    ? await files.sizeOf(name)
+    : ANY_SIZE;
   if (!size) return NO_CARDS;
 
   const byOrdinal = new Map<number, Shape[]>();
@@ -72,13 +86,18 @@ const builtInCards = async (
   const others = [...fields.keys()].filter(
     (index) => ![masksAt, imageAt, headerAt, extraAt].includes(index),
   );
-  const answer = joinContent([...[extraAt, ...others].map(read), mediaOnly(header)]);
+  const answer = joinContent([
+    ...[extraAt, ...others].map(read),
+    mediaOnly(header),
+  ]);
   const picture = {
     name,
     header: header.text,
     labels: written.map(labelOf),
     covers: (byOrdinal.get(0) ?? []).map((shape) => shape.rect),
-    hidesOthers: written.some((one) => one.ordinals.some(Boolean) && staysCovered(one)),
+    hidesOthers: written.some(
+      (one) => one.ordinals.some(Boolean) && staysCovered(one),
+    ),
   };
   return (ord) => {
     const shapes = byOrdinal.get(ord + 1);
@@ -102,18 +121,28 @@ const enhancedCards = async (
   const questionAt = named(/-Q\.svg$/, all) ?? front.find(isOverlay);
   const answerAt = named(/-A\.svg$/, all) ?? back.find(isOverlay);
   const overlays = [questionAt, answerAt, named(/-O\.svg$/, all)];
-  const pictures = front.filter((index) => imageAt(index) && !overlays.includes(index));
+  const pictures = front.filter(
+    (index) => imageAt(index) && !overlays.includes(index),
+  );
   // The header, which comes first, may hold a picture of its own.
-  const pictureAt = pictures.find((index) => index > (questionAt ?? 0) - 2) ?? pictures[0];
-  if (questionAt === undefined || answerAt === undefined || pictureAt === undefined) {
+  const pictureAt =
+    pictures.find((index) => index > (questionAt ?? 0) - 2) ?? pictures[0];
+  if (
+    questionAt === undefined ||
+    answerAt === undefined ||
+    pictureAt === undefined
+  ) {
     return null;
   }
 
-  const drawing = readMaskDrawing((await files.textOf(imageAt(questionAt))) ?? '');
+  const drawing = readMaskDrawing(
+    (await files.textOf(imageAt(questionAt))) ?? '',
+  );
   let shapes: Shape[] = drawing.shapes.filter((shape) => shape.isAsked);
   if (shapes.length === 0) {
     const revealed = await files.textOf(imageAt(answerAt));
-    if (revealed !== null) shapes = removedShapes(drawing, readMaskDrawing(revealed));
+    if (revealed !== null)
+      shapes = removedShapes(drawing, readMaskDrawing(revealed));
   }
   if (shapes.length === 0) return NO_CARDS;
 
@@ -130,14 +159,20 @@ const enhancedCards = async (
     header: header.text,
     labels: drawing.labels,
     covers: [],
-    hidesOthers: drawing.shapes.length > shapes.length || /-a[oa]-\d+-Q/.test(imageAt(questionAt)),
+    hidesOthers:
+      drawing.shapes.length > shapes.length ||
+      /-a[oa]-\d+-Q/.test(imageAt(questionAt)),
   };
   const answer = joinContent([rest(back), mediaOnly(header)]);
   return () => ({ picture, shapes, answer });
 };
 
 const basicCards =
-  (layouts: readonly Layout[], fields: readonly string[], files: NoteFiles): CardsOfNote =>
+  (
+    layouts: readonly Layout[],
+    fields: readonly string[],
+    files: NoteFiles,
+  ): CardsOfNote =>
   (ord) => {
     const layout = layouts[ord];
     if (!layout) return null;

@@ -38,42 +38,69 @@ const between = (points: readonly Point[], t: number): Point[] =>
 
 const pathPoints = (path: string): Point[] => {
   const points: Point[] = [];
-  svgpath(path).abs().unarc().unshort().iterate((segment, _, x, y) => {
-    const [command, ...numbers] = segment as [string, ...number[]];
-    const [first = 0] = numbers;
-    if (command === 'H') points.push({ x: first, y });
-    else if (command === 'V') points.push({ x, y: first });
-    else if (numbers.length === 2) points.push(...readPoints(numbers.join()));
-    else if (numbers.length > 2) {
-      const controls = [{ x, y }, ...readPoints(numbers.join())];
-      for (let step = 1; step <= CURVE_SAMPLES; step += 1) {
-        let rest = controls;
-        while (rest.length > 1) rest = between(rest, step / CURVE_SAMPLES);
-        points.push(...rest);
+  svgpath(path)
+    .abs()
+    .unarc()
+    .unshort()
+    .iterate((segment, _, x, y) => {
+      const [command, ...numbers] = segment as [string, ...number[]];
+      const [first = 0] = numbers;
+      if (command === 'H') points.push({ x: first, y });
+      else if (command === 'V') points.push({ x, y: first });
+      else if (numbers.length === 2) points.push(...readPoints(numbers.join()));
+      else if (numbers.length > 2) {
+        const controls = [{ x, y }, ...readPoints(numbers.join())];
+        for (let step = 1; step <= CURVE_SAMPLES; step += 1) {
+          let rest = controls;
+          while (rest.length > 1) rest = between(rest, step / CURVE_SAMPLES);
+          points.push(...rest);
+        }
       }
-    }
-  });
+    });
   return points;
 };
 
-const boxOf = (tag: string, attributes: Attributes, toPicture: Affine): Rect | null => {
-  const read = (key: string): number => Number.parseFloat(attributes[key] ?? '') || 0;
+const boxOf = (
+  tag: string,
+  attributes: Attributes,
+  toPicture: Affine,
+): Rect | null => {
+  const read = (key: string): number =>
+    Number.parseFloat(attributes[key] ?? '') || 0;
   if (tag === 'rect') {
-    const box = { x: read('x'), y: read('y'), w: read('width'), h: read('height') };
-    return box.w > 0 && box.h > 0 ? transformedBox(box, toPicture, false) : null;
+    const box = {
+      x: read('x'),
+      y: read('y'),
+      w: read('width'),
+      h: read('height'),
+    };
+    return box.w > 0 && box.h > 0
+      ? transformedBox(box, toPicture, false)
+      : null;
   }
   if (tag === 'ellipse' || tag === 'circle') {
     const [rx, ry] = [read('rx') || read('r'), read('ry') || read('r')];
-    const box = { x: read('cx') - rx, y: read('cy') - ry, w: 2 * rx, h: 2 * ry };
+    const box = {
+      x: read('cx') - rx,
+      y: read('cy') - ry,
+      w: 2 * rx,
+      h: 2 * ry,
+    };
     return transformedBox(box, toPicture, true);
   }
   if (!['path', 'polygon', 'polyline'].includes(tag)) return null;
   const points =
-    tag === 'path' ? pathPoints(attributes.d ?? '') : readPoints(attributes.points ?? '');
+    tag === 'path'
+      ? pathPoints(attributes.d ?? '')
+      : readPoints(attributes.points ?? '');
   return boxAround(applyToPoints(toPicture, points));
 };
 
-const rootTransform = ({ viewBox = '', width = '', height = '' }: Attributes): Affine => {
+const rootTransform = ({
+  viewBox = '',
+  width = '',
+  height = '',
+}: Attributes): Affine => {
   const [corner, size] = readPoints(viewBox);
   return corner && size
     ? compose(scale(1 / size.x, 1 / size.y), translate(-corner.x, -corner.y))
@@ -82,7 +109,9 @@ const rootTransform = ({ viewBox = '', width = '', height = '' }: Attributes): A
 
 const ownTransform = (written = ''): Affine => {
   try {
-    return written ? compose(fromDefinition(fromTransformAttribute(written))) : identity();
+    return written
+      ? compose(fromDefinition(fromTransformAttribute(written)))
+      : identity();
   } catch {
     // A browser, too, ignores a transform that it cannot read.
     return identity();
@@ -101,7 +130,8 @@ export const readMaskDrawing = (svg: string): MaskDrawing => {
         const toPicture = parent
           ? compose(parent.toPicture, ownTransform(attributes.transform))
           : rootTransform(attributes);
-        const isAsked = parent?.isAsked || /\bqshape\b/.test(attributes.class ?? '');
+        const isAsked =
+          parent?.isAsked || /\bqshape\b/.test(attributes.class ?? '');
         // Only the last layer holds masks.
         if (open.length === 1 && tag === 'g') {
           shapes = shapes.filter((shape) => shape.isAsked);
@@ -115,7 +145,8 @@ export const readMaskDrawing = (svg: string): MaskDrawing => {
         if (rect) shapes.push({ rect, isAsked, isReshaped });
       },
       ontext: (text) => {
-        if (open.some(({ tag }) => tag === 'text')) labels.push(labels.pop() + text);
+        if (open.some(({ tag }) => tag === 'text'))
+          labels.push(labels.pop() + text);
       },
       onclosetag: () => open.pop(),
     },
@@ -125,7 +156,10 @@ export const readMaskDrawing = (svg: string): MaskDrawing => {
 };
 
 /** For imitations, which mark nothing: what the answer side takes away. */
-export const removedShapes = (question: MaskDrawing, answer: MaskDrawing): Shape[] => {
+export const removedShapes = (
+  question: MaskDrawing,
+  answer: MaskDrawing,
+): Shape[] => {
   const kept = answer.shapes.map(({ rect }) => rectKey(rect));
   return question.shapes.filter(({ rect }) => {
     const twin = kept.indexOf(rectKey(rect));

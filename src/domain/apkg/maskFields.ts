@@ -20,12 +20,16 @@ export const occlusionFields = (
     rects.map((rect) => writeOcclusion(0, rect, true)).join('');
   const shown = new Map(masks.map((mask) => [mask.id, framed(rectsOf(mask))]));
   const covers = asCovers(framed(image.covers));
-  const hidden = hidesOthers ? [...shown].map(([id, rects]) => ({ id, text: asCovers(rects) })) : [];
+  const hidden = hidesOthers
+    ? [...shown].map(([id, rects]) => ({ id, text: asCovers(rects) }))
+    : [];
 
   return (maskId) => {
     const rects = shown.get(maskId) ?? [];
     return [
-      ...(rects.length > 0 ? rects : [SPECK]).map((rect) => writeOcclusion(1, rect, hidesOthers)),
+      ...(rects.length > 0 ? rects : [SPECK]).map((rect) =>
+        writeOcclusion(1, rect, hidesOthers),
+      ),
       ...hidden.map(({ id, text }) => (id === maskId ? '' : text)),
       covers,
     ].join('');

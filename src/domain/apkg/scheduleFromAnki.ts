@@ -1,5 +1,15 @@
-import type { QuestionState, ReviewLog, Schedule, Stamps } from '@/domain/library/records';
-import { addDays, type Day, localDay, localMidnight } from '@/domain/schedule/day';
+import type {
+  QuestionState,
+  ReviewLog,
+  Schedule,
+  Stamps,
+} from '@/domain/library/records';
+import {
+  addDays,
+  type Day,
+  localDay,
+  localMidnight,
+} from '@/domain/schedule/day';
 import {
   GRADES,
   MAX_EASE,
@@ -34,13 +44,14 @@ const asDays = (ivl: number): number => clamp(ivl, 0, MAX_INTERVAL_DAYS);
 
 /** Oldest first, without entries that record no answer. */
 export const historyFromAnki = (
-  entries: readonly AnkiReview[],
+  entries: readonly [...AnkiReview, ...unknown[]][],
   { isFirstScheduler }: AnkiCalendar,
   exact?: ExactCard,
 ): Review[] => {
   const history: Review[] = [];
   for (const [id, ease, ivl, lastIvl, factor, type] of entries) {
-    const isStep = type === REVIEW_TYPE.learning || type === REVIEW_TYPE.relearning;
+    const isStep =
+      type === REVIEW_TYPE.learning || type === REVIEW_TYPE.relearning;
     const isShifted = isFirstScheduler && isStep && (ease === 2 || ease === 3);
     const grade = GRADES[isShifted ? ease : ease - 1];
     const isPreview = type === REVIEW_TYPE.early && factor === 0;
@@ -83,7 +94,10 @@ export const scheduleFromAnki = (
 ): Schedule => {
   const state = stateOf(card);
   const due = dueAtHome(card, state);
-  const counts = { reps: Math.max(0, card.reps), lapses: Math.max(0, card.lapses) };
+  const counts = {
+    reps: Math.max(0, card.reps),
+    lapses: Math.max(0, card.lapses),
+  };
   const fresh = { ...newSchedule(due), ...counts };
   if (state === 'new') return fresh;
 
@@ -93,7 +107,8 @@ export const scheduleFromAnki = (
     ...counts,
     state,
     ease: exact?.ease ?? clamp(factor, MIN_EASE, MAX_EASE),
-    lastReviewedAt: exact?.lastReviewedAt ?? history.at(-1)?.reviewedAt ?? noted,
+    lastReviewedAt:
+      exact?.lastReviewedAt ?? history.at(-1)?.reviewedAt ?? noted,
   };
   const isInstant = due > SECONDS_FROM;
   const day = isInstant

@@ -13,7 +13,8 @@ import type { Review } from './scheduleFromAnki';
 /** The date from which every exported collection counts its days. */
 export const FIRST_DAY: Day = Date.UTC(2000, 0, 1);
 
-export const toSeconds = (instant: number): number => Math.floor(instant / 1000);
+export const toSeconds = (instant: number): number =>
+  Math.floor(instant / 1000);
 
 const wholeDays = (days: number): number => Math.max(1, Math.round(days));
 
@@ -24,12 +25,18 @@ export const scheduleToAnki = (
   lastReviewId: number | null,
 ): AnkiSchedule => {
   const { state } = card;
-  const placed = (queue: number, rest: Partial<AnkiSchedule>): AnkiSchedule => ({
+  const placed = (
+    queue: number,
+    rest: Partial<AnkiSchedule>,
+  ): AnkiSchedule => ({
     type: CARD_TYPES.indexOf(state),
     queue: card.suspended ? QUEUE.suspended : queue,
     due,
     ivl: 0,
-    factor: state === 'new' || state === 'learning' ? 0 : Math.round(card.ease * 1000),
+    factor:
+      state === 'new' || state === 'learning'
+        ? 0
+        : Math.round(card.ease * 1000),
     reps: card.reps,
     lapses: card.lapses,
     left: 0,
@@ -58,7 +65,8 @@ const waitAfter = ({ grade, prevState, newInterval }: Review): number => {
   if (newInterval > 0) return wholeDays(newInterval);
   const isLearning = prevState === 'new' || prevState === 'learning';
   const { minutes } = STEP_PLANS[isLearning ? 'learning' : 'relearning'];
-  const isFirstStep = grade === 'again' || (grade === 'hard' && prevState === 'new');
+  const isFirstStep =
+    grade === 'again' || (grade === 'hard' && prevState === 'new');
   return -60 * (minutes.at(isFirstStep ? 0 : -1) ?? 0);
 };
 
@@ -71,7 +79,8 @@ export const historyToAnki = (
   let lastWait = 0;
   return history.map((review) => {
     const { reviewedAt, grade, prevState, prevInterval } = review;
-    const before = prevInterval > 0 ? wholeDays(prevInterval) : Math.min(0, lastWait);
+    const before =
+      prevInterval > 0 ? wholeDays(prevInterval) : Math.min(0, lastWait);
     lastWait = waitAfter(review);
     return [
       claimId(reviewedAt),
@@ -89,7 +98,8 @@ export const uniqueIds = (): ((wanted: number) => number) => {
   const nextToTry = new Map<number, number>();
   return (wanted) => {
     let id = wanted;
-    for (let next = nextToTry.get(id); next; next = nextToTry.get(id)) id = next;
+    for (let next = nextToTry.get(id); next; next = nextToTry.get(id))
+      id = next;
     nextToTry.set(id, id + 1).set(wanted, id + 1);
     return id;
   };

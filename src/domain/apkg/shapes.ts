@@ -24,7 +24,10 @@ export const boxAround = (points: readonly Point[]): Rect => {
 
 /** From "x,y x,y …". */
 export const readPoints = (list: string): Point[] => {
-  const numbers = list.trim().split(/[\s,]+/).map(Number);
+  const numbers = list
+    .trim()
+    .split(/[\s,]+/)
+    .map(Number);
   return numbers.flatMap((x, index) => {
     const y = numbers[index + 1];
     return index % 2 === 0 && y !== undefined ? [{ x, y }] : [];

@@ -13,7 +13,10 @@ export interface Layout {
   wording: [string, string];
 }
 
-const readTag = (type: NoteType, inner: string): { field: number; isTyped: boolean } => {
+const readTag = (
+  type: NoteType,
+  inner: string,
+): { field: number; isTyped: boolean } => {
   const filters = inner.split(':').map((part) => part.trim());
   const name = filters.pop();
   // A section's tag starts with #, ^ or /, so it names no field.
@@ -21,14 +24,21 @@ const readTag = (type: NoteType, inner: string): { field: number; isTyped: boole
   return { field, isTyped: filters.includes('type') };
 };
 
-const layoutOf = (type: NoteType, template: NoteType['templates'][number]): Layout => {
+const layoutOf = (
+  type: NoteType,
+  template: NoteType['templates'][number],
+): Layout => {
   const tagsIn = (side: string): ReturnType<typeof readTag>[] =>
     [...side.replace(/<!--[\s\S]*?(-->|$)/g, '').matchAll(TAG)]
       .map(([, inner = '']) => readTag(type, inner))
       .filter(({ field }) => field >= 0);
   const asked = tagsIn(template.front);
-  const front = new Set(asked.filter((tag) => !tag.isTyped).map((tag) => tag.field));
-  const back = new Set([...asked, ...tagsIn(template.back)].map((tag) => tag.field));
+  const front = new Set(
+    asked.filter((tag) => !tag.isTyped).map((tag) => tag.field),
+  );
+  const back = new Set(
+    [...asked, ...tagsIn(template.back)].map((tag) => tag.field),
+  );
   const { text } = readField(
     template.front
       .replace(/\{\{\^([^{}]+)\}\}[\s\S]*?\{\{\/\1\}\}/g, '')
@@ -37,7 +47,9 @@ const layoutOf = (type: NoteType, template: NoteType['templates'][number]): Layo
         return field >= 0 && !isTyped ? FIELD_SPOT : '';
       }),
   );
-  const [before = '', ...after] = text.includes(FIELD_SPOT) ? text.split(FIELD_SPOT) : [];
+  const [before = '', ...after] = text.includes(FIELD_SPOT)
+    ? text.split(FIELD_SPOT)
+    : [];
   return {
     front: [...front],
     back: [...back].filter((field) => !front.has(field)),

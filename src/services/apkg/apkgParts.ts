@@ -12,10 +12,7 @@ export interface ApkgParts {
   library: Library;
   openScratch: OpenScratch;
   /** Stores an upright, framed copy of a picture, no longer than `longEdge`. */
-  redraw(
-    picture: Redrawing & Framing,
-    longEdge: number,
-  ): Promise<Redrawing>;
+  redraw(picture: Redrawing & Framing, longEdge: number): Promise<Redrawing>;
 }
 
 export interface PickedPackage {

@@ -4,7 +4,11 @@ import { EXPORT_PART_BYTES } from './limits';
 import { type Pace, startPace, type Watcher } from './pace';
 import { cardRowWriter } from './write/cardRows';
 import { type DeckSnapshot, snapshotDeck } from './write/deckSnapshot';
-import { type ExportedFile, type ExportMedia, openExportMedia } from './write/exportMedia';
+import {
+  type ExportedFile,
+  type ExportMedia,
+  openExportMedia,
+} from './write/exportMedia';
 import { type PackageContent, writePackage } from './write/writePackage';
 
 export interface ExportReport {
@@ -34,12 +38,22 @@ const splitIntoPackages = async (
   const packages = [part];
   let bytes = 0;
   const bytesToAdd = (files: readonly ExportedFile[]): number =>
-    files.reduce((sum, { name, size }) => sum + (part.files.has(name) ? 0 : size + ENTRY_BYTES), 0);
+    files.reduce(
+      (sum, { name, size }) =>
+        sum + (part.files.has(name) ? 0 : size + ENTRY_BYTES),
+      0,
+    );
 
   for (const [index, card] of snapshot.cards.entries()) {
-    const carried = await media.of(card.masked?.image, card.question.front, card.answer);
+    const carried = await media.of(
+      card.masked?.image,
+      card.question.front,
+      card.answer,
+    );
     const rows = rowsOf(card, carried);
-    const isFull = bytes + rows.bytes + bytesToAdd(carried.files) > partBytes || part.files.size > MOST_FILES;
+    const isFull =
+      bytes + rows.bytes + bytesToAdd(carried.files) > partBytes ||
+      part.files.size > MOST_FILES;
     if (isFull && part.cards.length > 0) {
       part = { cards: [], files: new Map() };
       packages.push(part);
@@ -65,18 +79,33 @@ export const exportDeck = async (
 ): Promise<ExportReport> => {
   const { library } = parts;
   const pace = startPace(watcher);
-  const snapshot = await library.read((sql) => snapshotDeck(sql, deckId, pace.between(0, 0.2)));
+  const snapshot = await library.read((sql) =>
+    snapshotDeck(sql, deckId, pace.between(0, 0.2)),
+  );
   const { deck } = snapshot;
   const media = openExportMedia(parts);
   try {
     const limits = { now: library.now(), partBytes };
-    const packages = await splitIntoPackages(snapshot, media, limits, pace.between(0.2, 0.4));
+    const packages = await splitIntoPackages(
+      snapshot,
+      media,
+      limits,
+      pace.between(0.2, 0.4),
+    );
     const writing = pace.between(0.4, 1);
     const count = packages.length;
     for (const [index, content] of packages.entries()) {
-      const output = openOutput(packageFileName(deck.name, count > 1 ? index + 1 : null));
+      const output = openOutput(
+        packageFileName(deck.name, count > 1 ? index + 1 : null),
+      );
       try {
-        await writePackage(parts, deck, content, output, writing.between(index / count, (index + 1) / count));
+        await writePackage(
+          parts,
+          deck,
+          content,
+          output,
+          writing.between(index / count, (index + 1) / count),
+        );
         await writing.step();
       } catch (error) {
         output.discard();
@@ -84,8 +113,14 @@ export const exportDeck = async (
       }
       await output.finish();
     }
-    const missing = packages.flatMap(({ files }) => [...files.values()]).filter((file) => file.size === 0);
-    return { cards: snapshot.cards.length, packages: count, missingFiles: new Set(missing).size };
+    const missing = packages
+      .flatMap(({ files }) => [...files.values()])
+      .filter((file) => file.size === 0);
+    return {
+      cards: snapshot.cards.length,
+      packages: count,
+      missingFiles: new Set(missing).size,
+    };
   } finally {
     await library.discardMedia(media.temporary);
   }

@@ -32,14 +32,18 @@ const roomNow = async (sql: Reader, now: number): Promise<number> => {
 
 /** For every card in the library, by key, the image that it is on. */
 const knownCards = async (sql: Reader): Promise<Map<string, string | null>> => {
-  const rows = await sql.all<Pick<Question, 'id' | 'ankiGuid' | 'ankiOrd'> & { imageId: string | null }>(
+  const rows = await sql.all<
+    Pick<Question, 'id' | 'ankiGuid' | 'ankiOrd'> & { imageId: string | null }
+  >(
     'SELECT id, ankiGuid, ankiOrd, imageId FROM questions LEFT JOIN masks USING (id)',
   );
   return new Map(rows.map((row) => [questionKey(row), row.imageId]));
 };
 
-const countWhere = (cards: readonly GatheredCard[], holds: (card: GatheredCard) => unknown): number =>
-  cards.filter(holds).length;
+const countWhere = (
+  cards: readonly GatheredCard[],
+  holds: (card: GatheredCard) => unknown,
+): number => cards.filter(holds).length;
 
 /**
  * All or nothing: files first, then one transaction. Rejects with a `Problem`
@@ -54,37 +58,71 @@ export const importPackage = async (
   const pace = startPace(watcher);
   const room = await library.read((sql) => roomNow(sql, library.now()));
   const archive = await openArchive(file, pace);
-  const collection = await readCollection(archive, openScratch, pace.between(0, 0.15));
+  const collection = await readCollection(
+    archive,
+    openScratch,
+    pace.between(0, 0.15),
+  );
   const found = await findCards(collection, archive, pace.between(0.15, 0.25));
   const knownAtFirst = await library.read(knownCards);
   const wanted = found.cards.filter(({ key }) => !knownAtFirst.has(key));
-  if (wanted.length > room && (await watcher.acceptsFewer?.(wanted.length, room)) === false) {
+  if (
+    wanted.length > room &&
+    (await watcher.acceptsFewer?.(wanted.length, room)) === false
+  ) {
     throw new Cancelled();
   }
 
   const media = openMediaStore(parts, archive, found.missingFiles);
   try {
-    const gathered = await gatherCards(wanted, room, media, pace.between(0.25, 0.6));
+    const gathered = await gatherCards(
+      wanted,
+      room,
+      media,
+      pace.between(0.25, 0.6),
+    );
     return await library.write(async (tx): Promise<ImportReport> => {
       // Sync or a refund may have changed the library in the meantime.
       const known = await knownCards(tx);
       const fresh = gathered.cards.filter(({ key }) => !known.has(key));
       const cards = fresh.slice(0, await roomNow(tx, tx.now));
       const placing = { tx, newId: library.newId, pace: pace.between(0.6, 1) };
-      const deckIds = await placeInDecks(placing, cards, collection.deckSettings);
-      const masks = await placeOnImages(placing, cards, deckIds, found.cards, known);
+      const deckIds = await placeInDecks(
+        placing,
+        cards,
+        collection.deckSettings,
+      );
+      const masks = await placeOnImages(
+        placing,
+        cards,
+        deckIds,
+        found.cards,
+        known,
+      );
       await storeCards(placing, cards, { deckIds, masks }, collection);
-      if (cards.length > 0) await tx.run('UPDATE settings SET lastApkgImportAt = ?', [tx.now]);
+      if (cards.length > 0)
+        await tx.run('UPDATE settings SET lastApkgImportAt = ?', [tx.now]);
       return {
         questions: cards.length,
         deckIds: [...deckIds.values()],
         unsupportedNotes: found.unsupportedNotes,
         unusableNotes: found.unusableNotes + gathered.unusableNotes,
         emptyCards: found.emptyCards,
-        duplicates: found.cards.length - wanted.length + gathered.cards.length - fresh.length,
+        duplicates:
+          found.cards.length -
+          wanted.length +
+          gathered.cards.length -
+          fresh.length,
         overQuota: gathered.overQuota + fresh.length - cards.length,
-        reshaped: countWhere(cards, ({ content }) => content.picture && content.shapes.some((shape) => shape.isReshaped)),
-        suspended: countWhere(cards, ({ card }) => card.queue === QUEUE.suspended),
+        reshaped: countWhere(
+          cards,
+          ({ content }) =>
+            content.picture && content.shapes.some((shape) => shape.isReshaped),
+        ),
+        suspended: countWhere(
+          cards,
+          ({ card }) => card.queue === QUEUE.suspended,
+        ),
         shrunkPictures: media.shrunk.size,
         missingFiles: [...found.missingFiles],
       };

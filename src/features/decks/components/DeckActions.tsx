@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { dueToday, newOutOfReach } from '@/domain/schedule/workload';
 import type { DeckSummary } from '@/services/library/queries/decks';
 import { countOf } from '@/utils/countOf';
+import { ExportButton } from './ExportButton';
 
 interface Props {
   deck: DeckSummary;
@@ -45,6 +46,7 @@ export const DeckActions = ({ deck, daysLeft }: Props): ReactElement => {
           style={styles.half}
           onPress={() => navigation.navigate('CramSetup', { deckId })}
         />
+        <ExportButton deck={deck} />
       </Row>
       {outOfReach > 0 ? (
         <AppText kind="caption" color="warning">

@@ -51,10 +51,15 @@ const versionOf = async (zip: JSZip, pace: Pace): Promise<number> => {
 };
 
 /** Pairs of a media name and its zip entry. */
-const readMediaMap = (bytes: Uint8Array, isZstd: boolean): [string, string][] => {
+const readMediaMap = (
+  bytes: Uint8Array,
+  isZstd: boolean,
+): [string, string][] => {
   if (bytes.length === 0) return [];
   if (!isZstd) {
-    const map: Record<string, unknown> = JSON.parse(new TextDecoder().decode(bytes));
+    const map: Record<string, unknown> = JSON.parse(
+      new TextDecoder().decode(bytes),
+    );
     return Object.entries(map).map(([entry, name]) => [String(name), entry]);
   }
   const files = messagesIn(bytes, 1);
@@ -73,7 +78,10 @@ const percentDecoded = (name: string): string => {
   }
 };
 
-export const openArchive = async (file: PickedPackage, pace: Pace): Promise<Archive> => {
+export const openArchive = async (
+  file: PickedPackage,
+  pace: Pace,
+): Promise<Archive> => {
   const zip = await openZip(file);
   refuseIfTooLarge(Object.values(zip.files).map(statedSize));
   // Unpacking a media file moves no progress bar by itself.
@@ -99,7 +107,9 @@ export const openArchive = async (file: PickedPackage, pace: Pace): Promise<Arch
     });
 
   const listed = zip.file('media')
-    ? await orDamaged(async () => readMediaMap(await readEntry('media', aside), isZstd))
+    ? await orDamaged(async () =>
+        readMediaMap(await readEntry('media', aside), isZstd),
+      )
     : [];
   const entries = new Map(
     listed
@@ -107,10 +117,14 @@ export const openArchive = async (file: PickedPackage, pace: Pace): Promise<Arch
       .map(([name, entry]) => [name.normalize('NFC'), entry]),
   );
   // Decks made on Windows or macOS work there whatever the case of a name.
-  const byLowerCase = new Map([...entries.keys()].map((name) => [name.toLowerCase(), name]));
+  const byLowerCase = new Map(
+    [...entries.keys()].map((name) => [name.toLowerCase(), name]),
+  );
   const lookUp = (written: string): string | undefined => {
     const name = written.normalize('NFC');
-    return entries.has(name) ? name : byLowerCase.get(name.trim().toLowerCase());
+    return entries.has(name)
+      ? name
+      : byLowerCase.get(name.trim().toLowerCase());
   };
   return {
     collection: (stage) => readEntry(collectionName, stage),

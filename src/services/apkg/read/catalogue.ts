@@ -2,7 +2,7 @@ import { FIELD_SEPARATOR, type NoteType } from '@/domain/apkg/ankiRows';
 import { type DeckSettings, readDeckSettings } from '@/domain/apkg/exactValues';
 import type { AnkiCalendar } from '@/domain/apkg/scheduleFromAnki';
 import { DAY_MS, localDay, MINUTE_MS } from '@/domain/schedule/day';
-import type { Reader } from '@/services/database/connection';
+import type { Connection } from '@/services/database/connection';
 import { Problem } from '@/utils/problems';
 import { PROBLEMS } from './problems';
 import { numberIn, textIn } from './protobuf';
@@ -40,7 +40,10 @@ const mapJson = <Value, Result>(
   convert: (value: Value) => Result,
 ): Map<string, Result> =>
   new Map(
-    Object.entries<Value>(JSON.parse(json)).map(([id, value]) => [id, convert(value)]),
+    Object.entries<Value>(JSON.parse(json)).map(([id, value]) => [
+      id,
+      convert(value),
+    ]),
   );
 
 const fromJson = (col: ColRow): Listings => ({
@@ -49,18 +52,35 @@ const fromJson = (col: ColRow): Listings => ({
   noteTypes: mapJson(col.models, (type: JsonNoteType) => ({
     isCloze: Number(type.type) === 1,
     stockKind: type.originalStockKind ?? 0,
-    fields: type.flds.map(({ name, tag = null }) => ({ name: name.trim(), tag })),
-    templates: type.tmpls.map(({ qfmt, afmt }) => ({ front: qfmt ?? '', back: afmt ?? '' })),
+    fields: type.flds.map(({ name, tag = null }) => ({
+      name: name.trim(),
+      tag,
+    })),
+    templates: type.tmpls.map(({ qfmt, afmt }) => ({
+      front: qfmt ?? '',
+      back: afmt ?? '',
+    })),
   })),
 });
 
-// Only plain reads: SQLite lacks the collation that Anki gives these names.
-const fromTables = async (sql: Reader): Promise<Listings> => {
+// SQLite lacks the collation that Anki gives its names. This copy is ours to
+// change, but its indexes on names are then out of order: search none.
+const FORGET_COLLATION = `PRAGMA writable_schema = ON;
+  UPDATE sqlite_master SET sql = replace(sql, 'COLLATE unicase', '');
+  PRAGMA writable_schema = RESET;`;
+
+const fromTables = async (sql: Connection): Promise<Listings> => {
+  await sql.exec(FORGET_COLLATION);
   type Row = { id: string; name: string; config: Uint8Array | null };
-  const rowsOf = async (id: string, from: string): Promise<(Row & { config: Uint8Array })[]> =>
-    (await sql.all<Row>(`SELECT CAST(${id} AS TEXT) AS id, name, config FROM ${from}`)).map(
-      (row) => ({ ...row, config: row.config ?? new Uint8Array() }),
-    );
+  const rowsOf = async (
+    id: string,
+    from: string,
+  ): Promise<(Row & { config: Uint8Array })[]> =>
+    (
+      await sql.all<Row>(
+        `SELECT CAST(${id} AS TEXT) AS id, name, config FROM ${from}`,
+      )
+    ).map((row) => ({ ...row, config: row.config ?? new Uint8Array() }));
   const noteTypes = new Map<string, NoteType>();
   for (const { id, config } of await rowsOf('id', 'notetypes')) {
     noteTypes.set(id, {
@@ -70,14 +90,22 @@ const fromTables = async (sql: Reader): Promise<Listings> => {
       templates: [],
     });
   }
-  for (const { id, name, config } of await rowsOf('ntid', 'fields ORDER BY ntid, ord')) {
+  for (const { id, name, config } of await rowsOf(
+    'ntid',
+    'fields ORDER BY ntid, ord',
+  )) {
     noteTypes.get(id)?.fields.push({ name, tag: numberIn(config, 10) ?? null });
   }
-  for (const { id, config } of await rowsOf('ntid', 'templates ORDER BY ntid, ord')) {
-    noteTypes.get(id)?.templates.push({ front: textIn(config, 1), back: textIn(config, 2) });
+  for (const { id, config } of await rowsOf(
+    'ntid',
+    'templates ORDER BY ntid, ord',
+  )) {
+    noteTypes
+      .get(id)
+      ?.templates.push({ front: textIn(config, 1), back: textIn(config, 2) });
   }
   const decks = await sql.all<Omit<Row, 'config'>>(
-    'SELECT CAST(id AS TEXT) AS id, name FROM decks NOT INDEXED',
+    'SELECT CAST(id AS TEXT) AS id, name FROM decks',
   );
   const settings = await sql.all<{ name: string; json: string }>(
     `SELECT key AS name, CAST(val AS TEXT) AS json FROM config
@@ -85,8 +113,12 @@ const fromTables = async (sql: Reader): Promise<Listings> => {
   );
   return {
     noteTypes,
-    deckNames: new Map(decks.map(({ id, name }) => [id, name.replaceAll(FIELD_SEPARATOR, '::')])),
-    settings: Object.fromEntries(settings.map(({ name, json }) => [name, JSON.parse(json)])),
+    deckNames: new Map(
+      decks.map(({ id, name }) => [id, name.replaceAll(FIELD_SEPARATOR, '::')]),
+    ),
+    settings: Object.fromEntries(
+      settings.map(({ name, json }) => [name, JSON.parse(json)]),
+    ),
   };
 };
 
@@ -95,8 +127,10 @@ const firstDayOf = (createdAt: number, minutesWest: unknown): number =>
     ? Math.floor((createdAt - minutesWest * MINUTE_MS) / DAY_MS) * DAY_MS
     : localDay(createdAt);
 
-export const readCatalogue = async (sql: Reader): Promise<Catalogue> => {
-  const [col] = await sql.all<ColRow>('SELECT crt, ver, conf, models, decks FROM col');
+export const readCatalogue = async (sql: Connection): Promise<Catalogue> => {
+  const [col] = await sql.all<ColRow>(
+    'SELECT crt, ver, conf, models, decks FROM col',
+  );
   if (!col) throw new Problem(PROBLEMS.damaged);
   if (col.ver > JSON_SCHEMA && col.ver !== TABLE_SCHEMA) {
     throw new Problem(PROBLEMS.unknownVersion);

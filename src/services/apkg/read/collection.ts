@@ -15,7 +15,8 @@ export interface Collection extends Catalogue {
 }
 
 // Other programs write text and fractions where Anki has integers.
-const whole = (column: string): string => `ifnull(CAST("${column}" AS INTEGER), 0)`;
+const whole = (column: string): string =>
+  `ifnull(CAST("${column}" AS INTEGER), 0)`;
 const text = (column: string): string => `ifnull(CAST(${column} AS TEXT), '')`;
 const named = (columns: string, cast: (column: string) => string): string =>
   columns.replace(/\w+/g, (column) => `'${column}', ${cast(column)}`);
@@ -64,8 +65,16 @@ export const readCollection = async (
     const sql = await openScratch(bytes);
     try {
       const catalogue = await readCatalogue(sql);
-      const notes = await readTable<AnkiNote>(sql, ['notes', NOTE, 1000], pace.between(0.5, 0.65));
-      const cards = await readTable<AnkiCard>(sql, ['cards', CARD, 2000], pace.between(0.65, 0.8));
+      const notes = await readTable<AnkiNote>(
+        sql,
+        ['notes', NOTE, 1000],
+        pace.between(0.5, 0.65),
+      );
+      const cards = await readTable<AnkiCard>(
+        sql,
+        ['cards', CARD, 2000],
+        pace.between(0.65, 0.8),
+      );
       const reviews = await readTable<[...AnkiReview, number]>(
         sql,
         ['revlog', REVIEW, 10_000],

@@ -3,7 +3,11 @@ import { deckNameFrom } from '@/domain/apkg/deckPath';
 import { type ExactCard, readExactCard } from '@/domain/apkg/exactValues';
 import { cardKey } from '@/domain/apkg/identity';
 import type { ImportReport } from '@/domain/apkg/importReport';
-import { type CardContent, type NoteFiles, noteMapper } from '@/domain/apkg/mapNote';
+import {
+  type CardContent,
+  type NoteFiles,
+  noteMapper,
+} from '@/domain/apkg/mapNote';
 import { memoize } from '@/utils/memoize';
 import type { Pace } from '../pace';
 import type { Archive } from './archive';
@@ -23,7 +27,10 @@ export interface FoundCard {
 }
 
 export interface Findings
-  extends Pick<ImportReport, 'unsupportedNotes' | 'unusableNotes' | 'emptyCards'> {
+  extends Pick<
+    ImportReport,
+    'unsupportedNotes' | 'unusableNotes' | 'emptyCards'
+  > {
   cards: FoundCard[];
   missingFiles: Set<string>;
 }
@@ -64,13 +71,17 @@ export const findCards = async (
     const type = collection.noteTypes.get(typeId);
     return type && noteMapper(type, files);
   });
-  const deckNameOf = memoize((id: string) => deckNameFrom(collection.deckNames.get(id) ?? ''));
+  const deckNameOf = memoize((id: string) =>
+    deckNameFrom(collection.deckNames.get(id) ?? ''),
+  );
   const findFile = memoize(archive.find);
   const timesSeen = new Map<string, number>();
 
   for (const [index, note] of collection.notes.entries()) {
     if (pace.isDue()) await pace.step(index / collection.notes.length);
-    const contentOf = await mapperFor(note.mid)?.(note.flds.split(FIELD_SEPARATOR));
+    const contentOf = await mapperFor(note.mid)?.(
+      note.flds.split(FIELD_SEPARATOR),
+    );
     if (!contentOf) {
       found.unsupportedNotes += 1;
       continue;
@@ -80,7 +91,9 @@ export const findCards = async (
     timesSeen.set(note.guid, times);
     const guid = times === 1 ? note.guid : `${note.guid} ${times}`;
     const exact = readExactCard(note.data);
-    const byOrd = new Map(collection.cardsByNote.get(note.id)?.map((card) => [card.ord, card]));
+    const byOrd = new Map(
+      collection.cardsByNote.get(note.id)?.map((card) => [card.ord, card]),
+    );
     const usable = [...byOrd.values()]
       .sort((a, b) => a.ord - b.ord)
       .flatMap((card): FoundCard[] => {
@@ -94,9 +107,21 @@ export const findCards = async (
         }
         const deckName = deckNameOf(card.deck);
         const imageKey = picture
-          ? [deckName, file, picture.header, exact?.imageId].join(FIELD_SEPARATOR)
+          ? [deckName, file, picture.header, exact?.imageId].join(
+              FIELD_SEPARATOR,
+            )
           : null;
-        return [{ key: cardKey(guid, card.ord), guid, deckName, card, content, exact, imageKey }];
+        return [
+          {
+            key: cardKey(guid, card.ord),
+            guid,
+            deckName,
+            card,
+            content,
+            exact,
+            imageKey,
+          },
+        ];
       });
     if (usable.length === 0) found.unusableNotes += 1;
     else found.emptyCards += byOrd.size - usable.length;

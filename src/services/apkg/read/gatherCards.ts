@@ -31,7 +31,9 @@ export const gatherCards = async (
     done += 1;
     await pace.step(done / Math.min(room, wanted.length));
     const { content, exact } = found;
-    const picture = content.picture ? await media.picture(content.picture.name) : null;
+    const picture = content.picture
+      ? await media.picture(content.picture.name)
+      : null;
     if (content.picture && !picture) {
       unusable.add(found.guid);
       continue;
@@ -41,5 +43,9 @@ export const gatherCards = async (
     if (answer.audioUri) Object.assign(answer, exact?.audio);
     cards.push({ ...found, picture, front, answer });
   }
-  return { cards, overQuota: wanted.length - done, unusableNotes: unusable.size };
+  return {
+    cards,
+    overQuota: wanted.length - done,
+    unusableNotes: unusable.size,
+  };
 };

@@ -23,8 +23,18 @@ const MAX_BYTES = 15_000_000;
 const THUMBNAIL_EDGE = 480;
 /** A smaller picture is its own thumbnail. */
 const THUMBNAIL_FROM = 1200;
-const SHOWN_AS_THEY_ARE = ['jpg', 'png', 'gif', 'svg', 'webp', 'avif', 'bmp', 'ico'];
-const SOUND = /\.(3gp|aac|aiff?|amr|caf|flac|m4a|mp3|mp4|og[ag]|opus|spx|wav|web[am])$/i;
+const SHOWN_AS_THEY_ARE = [
+  'jpg',
+  'png',
+  'gif',
+  'svg',
+  'webp',
+  'avif',
+  'bmp',
+  'ico',
+];
+const SOUND =
+  /\.(3gp|aac|aiff?|amr|caf|flac|m4a|mp3|mp4|og[ag]|opus|spx|wav|web[am])$/i;
 const INLINE_PICTURE = /^data:image\/[\w+.-]+;base64,([\w+/]+={0,2})$/;
 
 const inlineBytes = (base64: string): Uint8Array => {
@@ -43,16 +53,25 @@ export const openMediaStore = (
   const written: string[] = [];
   const shrunk = new Set<string>();
 
-  const save = async (bytes: Uint8Array, extension: string): Promise<string> => {
+  const save = async (
+    bytes: Uint8Array,
+    extension: string,
+  ): Promise<string> => {
     const path = library.newMediaPath(extension);
     written.push(path);
     await library.files.write(path, bytes);
     return path;
   };
 
-  const copyOf = async (picture: Redrawing, longEdge: number): Promise<Redrawing | null> => {
+  const copyOf = async (
+    picture: Redrawing,
+    longEdge: number,
+  ): Promise<Redrawing | null> => {
     try {
-      const copy = await redraw({ ...picture, crop: null, rotation: 0 }, longEdge);
+      const copy = await redraw(
+        { ...picture, crop: null, rotation: 0 },
+        longEdge,
+      );
       written.push(copy.path);
       return copy;
     } catch (error) {
@@ -61,19 +80,25 @@ export const openMediaStore = (
     }
   };
 
-  const savePicture = async (bytes: Uint8Array): Promise<StoredPicture | null> => {
+  const savePicture = async (
+    bytes: Uint8Array,
+  ): Promise<StoredPicture | null> => {
     const facts = pictureFacts(bytes);
     if (!facts) return null;
     const { extension, isTurned, ...size } = facts;
     const original = { ...size, path: await save(bytes, extension) };
     // A drawing has no pixels to reduce.
-    const longEdge = extension === 'svg' ? 0 : Math.max(size.width, size.height);
-    const isLarge = longEdge > MAX_EDGE || (longEdge > 0 && bytes.length > MAX_BYTES);
-    const isKept = !isLarge && !isTurned && SHOWN_AS_THEY_ARE.includes(extension);
+    const longEdge =
+      extension === 'svg' ? 0 : Math.max(size.width, size.height);
+    const isLarge =
+      longEdge > MAX_EDGE || (longEdge > 0 && bytes.length > MAX_BYTES);
+    const isKept =
+      !isLarge && !isTurned && SHOWN_AS_THEY_ARE.includes(extension);
     const picture = isKept ? original : await copyOf(original, MAX_EDGE);
     if (!picture) return null;
     if (isLarge) shrunk.add(picture.path);
-    const small = longEdge > THUMBNAIL_FROM ? await copyOf(picture, THUMBNAIL_EDGE) : null;
+    const small =
+      longEdge > THUMBNAIL_FROM ? await copyOf(picture, THUMBNAIL_EDGE) : null;
     const { path, width, height } = picture;
     return { localUri: path, thumbnailUri: small?.path ?? path, width, height };
   };
@@ -90,7 +115,9 @@ export const openMediaStore = (
     };
   };
 
-  const packagedPicture = fromPackage(async (name) => savePicture(await archive.read(name)));
+  const packagedPicture = fromPackage(async (name) =>
+    savePicture(await archive.read(name)),
+  );
   const sound = fromPackage(async (name) => {
     const extension = SOUND.exec(name)?.[1]?.toLowerCase();
     if (!extension) return null;
@@ -123,7 +150,8 @@ export const openMediaStore = (
       const isAllLost = absent && pictures.length + soundPaths.length === 0;
       return {
         ...EMPTY_SIDE,
-        text: text || (isAllLost ? `Missing file: ${absent.slice(0, 120)}` : null),
+        text:
+          text || (isAllLost ? `Missing file: ${absent.slice(0, 120)}` : null),
         imageUris: pictures.map((stored) => stored.localUri),
         thumbnailUris: pictures.map((stored) => stored.thumbnailUri),
         audioUri: soundPaths[0] ?? null,

@@ -31,7 +31,8 @@ export const placeInDecks = async (
     const known = byName.get(name);
     const deck = known ?? { ...newDeck(newId(), name), ...settings };
     const hides = members.some(({ content }) => content.picture?.hidesOthers);
-    if (!known || (hides && !known.hideOthers)) changed.push({ ...deck, hideOthers: hides });
+    if (!known || (hides && !known.hideOthers))
+      changed.push({ ...deck, hideOthers: hides });
     ids.set(name, deck.id);
   }
   await tx.put('decks', changed);
@@ -41,11 +42,19 @@ export const placeInDecks = async (
 const rectsOfCard = ({ content }: FoundCard): Rect[] =>
   content.picture ? content.shapes.map((shape) => shape.rect) : [];
 
-const coversAmong = (siblings: readonly FoundCard[], kept: readonly Rect[]): Rect[] => {
+const coversAmong = (
+  siblings: readonly FoundCard[],
+  kept: readonly Rect[],
+): Rect[] => {
   const masks = siblings.flatMap(rectsOfCard);
-  const drawn = [...kept, ...siblings.flatMap(({ content }) => content.picture?.covers ?? [])];
+  const drawn = [
+    ...kept,
+    ...siblings.flatMap(({ content }) => content.picture?.covers ?? []),
+  ];
   const distinct = new Map(drawn.map((rect) => [rectKey(rect), rect]));
-  return [...distinct.values()].filter((rect) => !masks.some((mask) => isSameRect(mask, rect)));
+  return [...distinct.values()].filter(
+    (rect) => !masks.some((mask) => isSameRect(mask, rect)),
+  );
 };
 
 const captionAmong = (siblings: readonly FoundCard[]): string | null => {
@@ -75,10 +84,16 @@ export const placeOnImages = async (
   known: ReadonlyMap<string, string | null>,
 ): Promise<Map<GatheredCard, Fields<'masks'>>> => {
   const siblingsByImage = groupBy(found, (card) => card.imageKey);
-  const nextAfter = async (query: string, id: string): Promise<{ next: number }> =>
+  const nextAfter = async (
+    query: string,
+    id: string,
+  ): Promise<{ next: number }> =>
     (await tx.all<{ next: number }>(query, [id]))[0] ?? { next: 0 };
   const positionIn = memoize((deckId: string) =>
-    nextAfter('SELECT ifnull(max(position) + 1, 0) AS next FROM images WHERE deckId = ?', deckId),
+    nextAfter(
+      'SELECT ifnull(max(position) + 1, 0) AS next FROM images WHERE deckId = ?',
+      deckId,
+    ),
   );
   const images: Fields<'images'>[] = [];
   const masks = new Map<GatheredCard, Fields<'masks'>>();
@@ -90,8 +105,11 @@ export const placeOnImages = async (
     const deckId = deckIds.get(deckName) ?? '';
     const siblings = siblingsByImage.get(imageKey) ?? [];
     const earlierId = siblings.map(({ key }) => known.get(key)).find(Boolean);
-    const earlier = earlierId ? await findRecord(tx, 'images', earlierId) : null;
-    const joined = earlier?.deckId === deckId && canJoin(earlier, picture) ? earlier : null;
+    const earlier = earlierId
+      ? await findRecord(tx, 'images', earlierId)
+      : null;
+    const joined =
+      earlier?.deckId === deckId && canJoin(earlier, picture) ? earlier : null;
     const image = joined ?? {
       ...newImage({
         ...picture,
@@ -102,14 +120,27 @@ export const placeOnImages = async (
       }),
       caption: captionAmong(siblings),
     };
-    images.push({ ...image, awaitingMasks: false, covers: coversAmong(siblings, image.covers) });
+    images.push({
+      ...image,
+      awaitingMasks: false,
+      covers: coversAmong(siblings, image.covers),
+    });
     const order = joined
-      ? await nextAfter('SELECT max("order") + 1 AS next FROM masks WHERE imageId = ?', image.id)
+      ? await nextAfter(
+          'SELECT max("order") + 1 AS next FROM masks WHERE imageId = ?',
+          image.id,
+        )
       : { next: 0 };
     for (const card of members) {
       const [first, ...moreRects] = rectsOfCard(card);
       if (!first) continue;
-      masks.set(card, { ...first, moreRects, id: newId(), imageId: image.id, order: order.next++ });
+      masks.set(card, {
+        ...first,
+        moreRects,
+        id: newId(),
+        imageId: image.id,
+        order: order.next++,
+      });
     }
   }
   await tx.put('images', images);

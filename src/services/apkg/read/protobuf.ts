@@ -10,7 +10,10 @@ const valuesOf = <Value>(
     if (tag === field) values.push(read(reader));
   }, []);
 
-export const numberIn = (message: Uint8Array, field: number): number | undefined =>
+export const numberIn = (
+  message: Uint8Array,
+  field: number,
+): number | undefined =>
   valuesOf(message, field, (reader) => reader.readVarint()).at(-1);
 
 export const textIn = (message: Uint8Array, field: number): string =>

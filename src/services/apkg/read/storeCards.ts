@@ -1,5 +1,8 @@
 import { QUEUE } from '@/domain/apkg/ankiRows';
-import { historyFromAnki, scheduleFromAnki } from '@/domain/apkg/scheduleFromAnki';
+import {
+  historyFromAnki,
+  scheduleFromAnki,
+} from '@/domain/apkg/scheduleFromAnki';
 import type { Fields } from '@/domain/library/records';
 import { hasContent } from '@/domain/library/sideContent';
 import { chunks } from '@/utils/chunks';
@@ -23,9 +26,14 @@ export const storeCards = async (
   { calendar, reviewsByCard }: Collection,
 ): Promise<void> => {
   // New cards keep Anki's order, behind those that are already waiting.
-  const position = ({ card }: GatheredCard): number => (card.odid ? card.odue : card.due);
-  const line = cards.filter(({ card }) => card.type === 0).sort((a, b) => position(a) - position(b));
-  const placeInLine = new Map(line.map((card, index) => [card, tx.now + index]));
+  const position = ({ card }: GatheredCard): number =>
+    card.odid ? card.odue : card.due;
+  const line = cards
+    .filter(({ card }) => card.type === 0)
+    .sort((a, b) => position(a) - position(b));
+  const placeInLine = new Map(
+    line.map((card, index) => [card, tx.now + index]),
+  );
 
   let done = 0;
   for (const batch of chunks(cards, CARDS_AT_ONCE)) {
@@ -36,7 +44,11 @@ export const storeCards = async (
       const { card, exact, answer } = gathered;
       const maskId = masks.get(gathered)?.id ?? null;
       const id = maskId ?? newId();
-      const history = historyFromAnki(reviewsByCard.get(card.id) ?? [], calendar, exact);
+      const history = historyFromAnki(
+        reviewsByCard.get(card.id) ?? [],
+        calendar,
+        exact,
+      );
       const schedule = scheduleFromAnki(card, history, calendar, exact);
       questions.push({
         ...schedule,
@@ -51,9 +63,13 @@ export const storeCards = async (
         ankiOrd: card.ord,
       });
       if (hasContent(answer)) answers.push({ ...answer, id, questionId: id });
-      for (const review of history) logs.push({ ...review, id: newId(), questionId: id });
+      for (const review of history)
+        logs.push({ ...review, id: newId(), questionId: id });
     }
-    await tx.put('masks', batch.flatMap((card) => masks.get(card) ?? []));
+    await tx.put(
+      'masks',
+      batch.flatMap((card) => masks.get(card) ?? []),
+    );
     await tx.put('questions', questions);
     await tx.put('answerExtras', answers);
     for (const some of chunks(logs, LOGS_AT_ONCE)) {

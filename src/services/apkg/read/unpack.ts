@@ -76,7 +76,8 @@ const ZSTD_MAGIC = [0x28, 0xb5, 0x2f, 0xfd].join();
 const ZSTD_SLICE = 2 ** 18;
 
 const unzstd = async (frame: Uint8Array, pace: Pace): Promise<Uint8Array> => {
-  if (frame.subarray(0, 4).join() !== ZSTD_MAGIC) throw new Problem(PROBLEMS.damaged);
+  if (frame.subarray(0, 4).join() !== ZSTD_MAGIC)
+    throw new Problem(PROBLEMS.damaged);
   const bound = zstdBound(frame);
   refuseIfTooLarge([bound]);
   const bytes = new Uint8Array(bound);
@@ -100,5 +101,7 @@ export const unpack = async (
   pace: Pace,
 ): Promise<Uint8Array> => {
   const bytes = await unzip(entry as Entry, pace.between(0, isZstd ? 0.2 : 1));
-  return isZstd && bytes.length > 0 ? unzstd(bytes, pace.between(0.2, 1)) : bytes;
+  return isZstd && bytes.length > 0
+    ? unzstd(bytes, pace.between(0.2, 1))
+    : bytes;
 };

@@ -1,5 +1,11 @@
 import type { Review } from '@/domain/apkg/scheduleFromAnki';
-import type { AnswerExtra, Deck, ImageItem, Mask, Question } from '@/domain/library/records';
+import type {
+  AnswerExtra,
+  Deck,
+  ImageItem,
+  Mask,
+  Question,
+} from '@/domain/library/records';
 import { LIST, type Reader } from '@/services/database/connection';
 import { findRecord, selectRecords } from '@/services/library/tables';
 import { chunks } from '@/utils/chunks';
@@ -25,7 +31,10 @@ export interface DeckSnapshot {
 
 const CARDS_AT_ONCE = 500;
 
-const historiesOf = async (sql: Reader, ids: string): Promise<Map<string, Review[]>> => {
+const historiesOf = async (
+  sql: Reader,
+  ids: string,
+): Promise<Map<string, Review[]>> => {
   const rows = await sql.all<{ questionId: string; json: string }>(
     `SELECT questionId, json_group_array(json_object(
        'grade', grade, 'reviewedAt', reviewedAt, 'prevState', prevState,
@@ -36,19 +45,28 @@ const historiesOf = async (sql: Reader, ids: string): Promise<Map<string, Review
   return new Map(
     rows.map(({ questionId, json }) => [
       questionId,
-      (JSON.parse(json) as Review[]).sort((a, b) => a.reviewedAt - b.reviewedAt),
+      (JSON.parse(json) as Review[]).sort(
+        (a, b) => a.reviewedAt - b.reviewedAt,
+      ),
     ]),
   );
 };
 
-const byId = <Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> =>
-  new Map(rows.map((row) => [row.id, row]));
+const byId = <Row extends { id: string }>(
+  rows: readonly Row[],
+): Map<string, Row> => new Map(rows.map((row) => [row.id, row]));
 
 /** Every card of a deck, whatever the tier. */
-export const snapshotDeck = async (sql: Reader, deckId: string, pace: Pace): Promise<DeckSnapshot> => {
+export const snapshotDeck = async (
+  sql: Reader,
+  deckId: string,
+  pace: Pace,
+): Promise<DeckSnapshot> => {
   const deck = await findRecord(sql, 'decks', deckId);
   if (!deck) throw new Problem('That deck has been deleted.');
-  const images = byId(await selectRecords(sql, 'images', 'WHERE deckId = ?', [deckId]));
+  const images = byId(
+    await selectRecords(sql, 'images', 'WHERE deckId = ?', [deckId]),
+  );
   const [order] = await sql.all<{ ids: string }>(
     `SELECT json_group_array(id) AS ids FROM (
        SELECT q.id FROM questions q LEFT JOIN masks m ON m.id = q.maskId
@@ -58,26 +76,43 @@ export const snapshotDeck = async (sql: Reader, deckId: string, pace: Pace): Pro
   );
   const ids: string[] = JSON.parse(order?.ids ?? '[]');
 
-  const loaded: (Omit<ExportedCard, 'masked'> & { mask: Mask | undefined })[] = [];
+  const loaded: (Omit<ExportedCard, 'masked'> & { mask: Mask | undefined })[] =
+    [];
   for (const batch of chunks(ids, CARDS_AT_ONCE)) {
     const list = JSON.stringify(batch);
     const among = `WHERE id IN ${LIST}`;
-    const questions = byId(await selectRecords(sql, 'questions', among, [list]));
+    const questions = byId(
+      await selectRecords(sql, 'questions', among, [list]),
+    );
     const masks = byId(await selectRecords(sql, 'masks', among, [list]));
-    const answers = byId(await selectRecords(sql, 'answerExtras', among, [list]));
+    const answers = byId(
+      await selectRecords(sql, 'answerExtras', among, [list]),
+    );
     const histories = await historiesOf(sql, list);
     for (const id of batch) {
       const question = questions.get(id);
       if (!question) continue;
-      loaded.push({ question, mask: masks.get(id), answer: answers.get(id), history: histories.get(id) ?? [] });
+      loaded.push({
+        question,
+        mask: masks.get(id),
+        answer: answers.get(id),
+        history: histories.get(id) ?? [],
+      });
     }
     await pace.step(loaded.length / ids.length);
   }
 
-  const masksByImage = groupBy(loaded.flatMap(({ mask }) => mask ?? []), (mask) => mask.imageId);
+  const masksByImage = groupBy(
+    loaded.flatMap(({ mask }) => mask ?? []),
+    (mask) => mask.imageId,
+  );
   const cards = loaded.map(({ mask, ...card }) => {
     const image = mask && images.get(mask.imageId);
-    const masked = image && { image, mask, siblings: masksByImage.get(image.id) ?? [] };
+    const masked = image && {
+      image,
+      mask,
+      siblings: masksByImage.get(image.id) ?? [],
+    };
     return { ...card, masked };
   });
   const [deletion] = await sql.all<{ at: number | null }>(

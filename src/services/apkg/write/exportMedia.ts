@@ -22,7 +22,11 @@ export interface CardMedia {
 }
 
 export interface ExportMedia {
-  of(image: ImageItem | undefined, front: SideContent | null, answer: SideContent | undefined): Promise<CardMedia>;
+  of(
+    image: ImageItem | undefined,
+    front: SideContent | null,
+    answer: SideContent | undefined,
+  ): Promise<CardMedia>;
   /** Framed copies, to discard once the export is over. */
   temporary: string[];
 }
@@ -38,7 +42,10 @@ const contentOf = (side: SideContent | null | undefined): FieldContent => ({
   sounds: side ? soundsOf(side).map(ankiName) : [],
 });
 
-export const openExportMedia = ({ library, redraw }: ApkgParts): ExportMedia => {
+export const openExportMedia = ({
+  library,
+  redraw,
+}: ApkgParts): ExportMedia => {
   const temporary: string[] = [];
   const stored = memoize(
     async (path: string): Promise<ExportedFile> => ({
@@ -52,11 +59,18 @@ export const openExportMedia = ({ library, redraw }: ApkgParts): ExportMedia => 
   const pictureOf = memoize(async (image: ImageItem): Promise<ExportedFile> => {
     const { localUri, width, height, crop, rotation } = image;
     const original = await stored(localUri);
-    if (original.size === 0 || (crop === null && rotation === 0)) return original;
-    const { path } = await redraw({ path: localUri, width, height, crop, rotation }, Math.max(width, height));
+    if (original.size === 0 || (crop === null && rotation === 0))
+      return original;
+    const { path } = await redraw(
+      { path: localUri, width, height, crop, rotation },
+      Math.max(width, height),
+    );
     temporary.push(path);
     const stem = sha1(JSON.stringify([localUri, crop, rotation]));
-    return { ...(await stored(path)), name: `coverslip-${stem}${path.slice(path.lastIndexOf('.'))}` };
+    return {
+      ...(await stored(path)),
+      name: `coverslip-${stem}${path.slice(path.lastIndexOf('.'))}`,
+    };
   });
 
   return {
@@ -66,9 +80,15 @@ export const openExportMedia = ({ library, redraw }: ApkgParts): ExportMedia => 
       const files = picture ? [picture] : [];
       for (const side of [front, answer]) {
         if (!side) continue;
-        for (const path of [...side.imageUris, ...soundsOf(side)]) files.push(await stored(path));
+        for (const path of [...side.imageUris, ...soundsOf(side)])
+          files.push(await stored(path));
       }
-      return { picture, files, front: contentOf(front), answer: contentOf(answer) };
+      return {
+        picture,
+        files,
+        front: contentOf(front),
+        answer: contentOf(answer),
+      };
     },
   };
 };

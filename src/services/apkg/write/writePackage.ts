@@ -1,5 +1,9 @@
 import JSZip from 'jszip';
-import { COLLECTION_INDEXES, COLLECTION_SCHEMA, collectionRow } from '@/domain/apkg/emptyCollection';
+import {
+  COLLECTION_INDEXES,
+  COLLECTION_SCHEMA,
+  collectionRow,
+} from '@/domain/apkg/emptyCollection';
 import type { Deck } from '@/domain/library/records';
 import { insertRows } from '@/services/database/insertRows';
 import { chunks } from '@/utils/chunks';
@@ -26,11 +30,25 @@ const collectionBytes = async (
   const sql = await openScratch();
   try {
     await sql.exec(`${COLLECTION_SCHEMA} BEGIN`);
-    await insertRows(sql, 'INSERT INTO col', [collectionRow(deck, library.now())]);
+    await insertRows(sql, 'INSERT INTO col', [
+      collectionRow(deck, library.now()),
+    ]);
     for (const [index, batch] of chunks(cards, CARDS_AT_ONCE).entries()) {
-      await insertRows(sql, 'INSERT INTO notes', batch.map((rows) => rows.note));
-      await insertRows(sql, 'INSERT INTO cards', batch.map((rows) => rows.card));
-      await insertRows(sql, 'INSERT INTO revlog', batch.flatMap((rows) => rows.reviews));
+      await insertRows(
+        sql,
+        'INSERT INTO notes',
+        batch.map((rows) => rows.note),
+      );
+      await insertRows(
+        sql,
+        'INSERT INTO cards',
+        batch.map((rows) => rows.card),
+      );
+      await insertRows(
+        sql,
+        'INSERT INTO revlog',
+        batch.flatMap((rows) => rows.reviews),
+      );
       await pace.step((index * CARDS_AT_ONCE) / cards.length);
     }
     await sql.exec(`${COLLECTION_INDEXES} COMMIT`);
@@ -48,10 +66,14 @@ export const writePackage = async (
   pace: Pace,
 ): Promise<void> => {
   const zip = new JSZip();
-  zip.file('collection.anki21', await collectionBytes(parts, deck, cards, pace.between(0, 0.4)), {
-    compression: 'DEFLATE',
-    compressionOptions: { level: 1 },
-  });
+  zip.file(
+    'collection.anki21',
+    await collectionBytes(parts, deck, cards, pace.between(0, 0.4)),
+    {
+      compression: 'DEFLATE',
+      compressionOptions: { level: 1 },
+    },
+  );
   const present = [...files.values()].filter((file) => file.size > 0);
   const reading = pace.between(0.4, 0.6);
   for (const [index, { path }] of present.entries()) {
@@ -60,5 +82,9 @@ export const writePackage = async (
     await reading.step(index / present.length);
   }
   zip.file('media', JSON.stringify({ ...present.map((file) => file.name) }));
-  await drain(zip.generateInternalStream({ type: 'uint8array' }), pace.between(0.6, 1), output.write);
+  await drain(
+    zip.generateInternalStream({ type: 'uint8array' }),
+    pace.between(0.6, 1),
+    output.write,
+  );
 };

@@ -1,0 +1,54 @@
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import type { ReactElement } from 'react';
+import { Failure } from '@/components/ui/Failure';
+import { Meter } from '@/components/ui/Meter';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { PillButton } from '@/components/ui/PillButton';
+import { TopBar } from '@/components/ui/TopBar';
+import type { ScreenProps } from '@/navigation/routes';
+import { ChoosePackage } from './ChoosePackage';
+import { ImportOutcome } from './ImportOutcome';
+import { useApkgImport } from './useApkgImport';
+
+export const ApkgImportScreen = ({
+  navigation,
+}: ScreenProps<'ApkgImport'>): ReactElement => {
+  const { state, choose, cancel } = useApkgImport();
+  return (
+    <Page
+      header={
+        <TopBar
+          title="Import apkg"
+          onBack={state.is === 'importing' ? undefined : navigation.goBack}
+        />
+      }
+      footer={
+        state.is === 'done' ? (
+          <PillButton
+            label="Done"
+            size="large"
+            onPress={() => navigation.goBack()}
+          />
+        ) : null
+      }
+    >
+      {state.is === 'waiting' ? <ChoosePackage onChoose={choose} /> : null}
+      {state.is === 'importing' ? (
+        <Notice icon={PackageOpen} title="Importing" message={state.fileName}>
+          <Meter label="Import progress" progress={state.progress} />
+          <PillButton label="Cancel" tone="quiet" onPress={cancel} />
+        </Notice>
+      ) : null}
+      {state.is === 'done' ? <ImportOutcome report={state.report} /> : null}
+      {state.is === 'failed' ? (
+        <Failure
+          title="Nothing was imported"
+          error={state.error}
+          actionLabel="Choose another file"
+          onAction={choose}
+        />
+      ) : null}
+    </Page>
+  );
+};

@@ -1,0 +1,52 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { ImportReport } from '@/domain/apkg/importReport';
+import { openDeviceScratch } from '@/services/database/deviceDatabase';
+import type { Library } from '@/services/library/library';
+import type { ApkgParts } from './apkgParts';
+import { deviceRedraw } from './deviceRedraw';
+import type { ExportReport } from './exportDeck';
+import type { ImportWatcher } from './importPackage';
+import type { Watcher } from './pace';
+import { openPicked, packageOutputs } from './packageFiles';
+
+export interface ChosenPackage {
+  name: string;
+  /** Call once. */
+  runImport(watcher: ImportWatcher): Promise<ImportReport>;
+}
+
+export interface AnkiPackages {
+  /** Opens the file picker. Null if the student closes it. */
+  choose(): Promise<ChosenPackage | null>;
+  /** Ends in the share sheet on a phone, and in a download on web. */
+  exportDeck(deckId: string, watcher: Watcher): Promise<ExportReport>;
+}
+
+// Loaded on first use, to keep the parsers out of start-up.
+const importer = (): typeof import('./importPackage') =>
+  require('./importPackage');
+const exporter = (): typeof import('./exportDeck') => require('./exportDeck');
+
+export const openAnkiPackages = (library: Library): AnkiPackages => {
+  const parts: ApkgParts = {
+    library,
+    openScratch: openDeviceScratch,
+    redraw: deviceRedraw(library),
+  };
+  return {
+    choose: async () => {
+      // No system knows the type, so a filter would grey the decks out.
+      const asset = (await getDocumentAsync({ type: '*/*', base64: false }))
+        .assets?.[0];
+      if (!asset) return null;
+      const file = openPicked(asset);
+      return {
+        name: asset.name,
+        runImport: (watcher) =>
+          importer().importPackage(parts, file, watcher).finally(file.release),
+      };
+    },
+    exportDeck: async (deckId, watcher) =>
+      exporter().exportDeck(parts, deckId, packageOutputs(), watcher),
+  };
+};

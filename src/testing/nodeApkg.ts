@@ -1,0 +1,70 @@
+import sharp from 'sharp';
+import type { ImportReport } from '@/domain/apkg/importReport';
+import type { ApkgParts } from '@/services/apkg/apkgParts';
+import { type ExportOptions, exportDeck } from '@/services/apkg/exportDeck';
+import {
+  type ImportWatcher,
+  importPackage,
+} from '@/services/apkg/importPackage';
+import type { Library } from '@/services/library/library';
+import { openNodeDatabase } from './nodeDatabase';
+
+/** sql.js and sharp in place of the device's SQLite and image tools. */
+export const nodeApkgParts = (library: Library): ApkgParts => ({
+  library,
+  openScratch: openNodeDatabase,
+  redraw: async ({ path, width, height, crop, rotation }, longEdge) => {
+    const image = sharp(await library.files.read(path)).autoOrient();
+    if (crop) {
+      image.extract({
+        left: Math.floor(crop.x * width),
+        top: Math.floor(crop.y * height),
+        width: Math.floor(crop.w * width),
+        height: Math.floor(crop.h * height),
+      });
+    }
+    const extension = path.endsWith('.jpg') ? 'jpg' : 'png';
+    const { data, info } = await image
+      .rotate(rotation)
+      .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+      .toFormat(extension === 'jpg' ? 'jpeg' : 'png')
+      .toBuffer({ resolveWithObject: true });
+    const copy = library.newMediaPath(extension);
+    await library.files.write(copy, data);
+    return { path: copy, width: info.width, height: info.height };
+  },
+});
+
+export const importBytes = (
+  library: Library,
+  bytes: Uint8Array,
+  watcher?: ImportWatcher,
+): Promise<ImportReport> =>
+  importPackage(
+    nodeApkgParts(library),
+    { size: bytes.length, read: async () => bytes },
+    watcher,
+  );
+
+/** Resolves to the deck's packages. */
+export const exportBytes = async (
+  library: Library,
+  deckId: string,
+  options?: ExportOptions,
+): Promise<Buffer[]> => {
+  const packages: Buffer[] = [];
+  await exportDeck(
+    nodeApkgParts(library),
+    deckId,
+    () => {
+      const pieces: Uint8Array[] = [];
+      return {
+        write: (bytes) => pieces.push(bytes),
+        finish: async () => void packages.push(Buffer.concat(pieces)),
+        discard: () => pieces.splice(0),
+      };
+    },
+    options,
+  );
+  return packages;
+};
