@@ -32,6 +32,13 @@ export const colors = {
   maskPale: '#D6D7D2',
   maskSelected: 'rgba(216, 184, 120, 0.4)',
   maskSuggested: 'rgba(216, 184, 120, 0.2)',
+  /** The weak-spot map: masks missed once, twice, and more often. */
+  missedOnce: 'rgba(232, 178, 58, 0.32)',
+  missedTwice: 'rgba(230, 120, 50, 0.36)',
+  missedOften: 'rgba(208, 52, 44, 0.38)',
+  missedOnceEdge: '#8A6410',
+  missedTwiceEdge: '#B04E12',
+  missedOftenEdge: '#A8221C',
   white: '#FFFFFF',
 } as const;
 

@@ -1,6 +1,8 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { CramScreen } from '@/features/cram/screens/CramScreen';
+import { CramSetupScreen } from '@/features/cram/screens/CramSetupScreen';
 import { DeckDetailScreen } from '@/features/decks/screens/DeckDetailScreen';
 import { MaskEditorScreen } from '@/features/editor/screens/MaskEditorScreen';
 import { ApkgImportScreen } from '@/features/import/apkg/ApkgImportScreen';
@@ -34,6 +36,13 @@ export const ScreenStack = (): ReactElement => (
         component={MaskEditorScreen}
         // A swipe that starts at the edge is a stroke, not a way back.
         options={{ gestureEnabled: false, fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="CramSetup" component={CramSetupScreen} />
+      <Stack.Screen
+        name="Cram"
+        component={CramScreen}
+        // A swipe across the card is an answer; only the edge leads back.
+        options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen
         name="Study"

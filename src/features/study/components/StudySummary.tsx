@@ -67,7 +67,7 @@ export const StudySummary = ({
             <Figure
               label="Correct"
               value={correct}
-              unit={`${Math.round((100 * correct) / done)}%`}
+              unit={`of ${done}`}
               color="gold"
               testID="study-correct"
             />

@@ -1,0 +1,66 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Dock } from '@/components/question/Dock';
+import { useKeys } from '@/components/question/useKeys';
+import { AppText } from '@/components/ui/AppText';
+import { Page } from '@/components/ui/Page';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { TopBar } from '@/components/ui/TopBar';
+import { roundResults } from '@/domain/cram/results';
+import { type CramSession, roundCurrent } from '@/domain/cram/session';
+import { space } from '@/tokens/scales';
+import { countOf } from '@/utils/countOf';
+import { cram, useCram } from '../cramStore';
+import { CramMeter } from './CramMeter';
+import { Scorecard } from './Scorecard';
+
+interface Props {
+  session: CramSession;
+  onLeave: () => void;
+}
+
+export const RoundBreak = ({ session, onLeave }: Props): ReactElement => {
+  const deckName = useCram((state) => state.deckName);
+  const round = roundCurrent(session);
+  useKeys({ ' ': cram.goOn, arrowdown: cram.goOn, z: cram.undo });
+  return (
+    <Page
+      header={
+        <View style={styles.header}>
+          <TopBar
+            title={`Cram · ${deckName}`}
+            subtitle={`${countOf(session.roundsTotal - round, 'round')} to go`}
+          >
+            <RoundButton icon={Undo2} label="Undo" onPress={cram.undo} />
+            <RoundButton icon={X} label="Close" onPress={onLeave} />
+          </TopBar>
+          <CramMeter session={session} />
+        </View>
+      }
+      footer={
+        <Dock
+          phase="break"
+          main="Continue"
+          actions={[
+            { label: 'Finish', onPress: cram.finish },
+            { label: 'Continue', onPress: cram.goOn },
+          ]}
+        />
+      }
+    >
+      <View style={styles.middle}>
+        <AppText role="heading" aria-live="polite" kind="title" centered>
+          {`Round ${round} of ${session.roundsTotal} done`}
+        </AppText>
+        <Scorecard results={roundResults(session)} />
+      </View>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs },
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
+});

@@ -1,0 +1,39 @@
+import { type ReactElement, useEffect } from 'react';
+import { Page } from '@/components/ui/Page';
+import { type CramSession, phaseOf } from '@/domain/cram/session';
+import type { ScreenProps } from '@/navigation/routes';
+import { CramQuestion } from '../components/CramQuestion';
+import { CramSummary } from '../components/CramSummary';
+import { RoundBreak } from '../components/RoundBreak';
+import { cram, useCram } from '../cramStore';
+import { useCramPool } from '../hooks/useCramPool';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useStayAwake } from '../hooks/useStayAwake';
+
+interface Props {
+  session: CramSession;
+  onLeave: () => void;
+}
+
+const Cramming = ({ session, onLeave }: Props): ReactElement => {
+  const phase = phaseOf(session);
+  const available = useCramPool(session.deckId).data?.cards;
+  useEffect(() => available && cram.keepOnly(available), [available]);
+  useLeaveGuard(phase.kind !== 'summary');
+  useStayAwake(phase.kind !== 'summary');
+
+  if (phase.kind === 'asking') {
+    return <CramQuestion session={session} phase={phase} onLeave={onLeave} />;
+  }
+  const Result = phase.kind === 'break' ? RoundBreak : CramSummary;
+  return <Result session={session} onLeave={onLeave} />;
+};
+
+export const CramScreen = ({
+  navigation,
+}: ScreenProps<'Cram'>): ReactElement => {
+  const session = useCram((state) => state.session);
+  useEffect(() => cram.discard, []);
+  if (!session) return <Page />;
+  return <Cramming session={session} onLeave={() => navigation.goBack()} />;
+};
