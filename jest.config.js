@@ -34,4 +34,6 @@ const project = (platform) => {
 module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 120_000,
+  // The query cache keeps five-minute timers after the app is unmounted.
+  forceExit: true,
 };

@@ -28,8 +28,13 @@ jest.mock('expo-widgets/build/ExpoWidgets', () => ({
   default: require('./fakeWidgets').nativeIosWidgets,
 }));
 
-require('react-native').NativeModules.AndroidWidget =
-  require('./fakeWidgets').nativeAndroidWidgets;
+Object.assign(require('react-native').NativeModules, {
+  AndroidWidget: require('./fakeWidgets').nativeAndroidWidgets,
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 
 jest.mock(
   'expo-notifications/build/NotificationPermissionsModule',
@@ -48,3 +53,40 @@ jest.mock('expo-tracking-transparency/build/ExpoTrackingTransparency', () => ({
   getPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
 }));
+
+// Players and recorders that load and do nothing.
+jest.mock('expo-audio/build/AudioModule', () => {
+  class Silent extends globalThis.expo.SharedObject {
+    paused = true;
+    currentStatus = {};
+    play() {}
+    pause() {}
+    remove() {}
+    release() {}
+    replace() {}
+    setPlaybackRate() {}
+    getStatus = () => ({});
+    async seekTo() {}
+    async prepareToRecordAsync() {}
+  }
+  const granted = async () => ({ granted: true, status: 'granted' });
+  return {
+    AudioPlayer: Silent,
+    AudioRecorder: Silent,
+    AudioPlaylist: Silent,
+    setAudioModeAsync: async () => undefined,
+    getRecordingPermissionsAsync: granted,
+    requestRecordingPermissionsAsync: granted,
+  };
+});
+
+// jest-expo poses as Expo Go, in which the app never runs.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));
+
+const { UIManager } = require('react-native');
+const viewConfig = UIManager.getViewManagerConfig;
+UIManager.getViewManagerConfig = (name) =>
+  name === 'RNSScreen' ? {} : viewConfig(name);
