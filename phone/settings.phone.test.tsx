@@ -7,12 +7,21 @@ import { usePreferences } from '@/state/preferences';
 import { notifier } from './support/fakeNotifications';
 import { announce, purchaseOf, store } from './support/fakeStore';
 import { homeScreen } from './support/fakeWidgets';
-import { bootApp, checkScreen, eventually, see, setAppState, tap } from './support/wholeApp';
+import {
+  bootApp,
+  checkScreen,
+  eventually,
+  see,
+  setAppState,
+  tap,
+} from './support/wholeApp';
 
 const isIos = Platform.OS === 'ios';
 
 const expectConsent = (consent) =>
-  eventually(() => expect(usePreferences.getState().trackingConsent).toBe(consent));
+  eventually(() =>
+    expect(usePreferences.getState().trackingConsent).toBe(consent),
+  );
 
 // The tests share one library, and this one needs it empty.
 test('tracking is asked for once, after the first deck', async () => {
@@ -44,7 +53,9 @@ test('leaving the app writes the latest change to the widgets', async () => {
   const { library } = await bootApp();
   await act(() => createDeck(library, 'Rivers'));
   await setAppState('background');
-  await eventually(() => expect(JSON.stringify(homeScreen)).toContain('Rivers'));
+  await eventually(() =>
+    expect(JSON.stringify(homeScreen)).toContain('Rivers'),
+  );
 });
 
 test('a refused reminder is explained, and is set once it is allowed', async () => {
@@ -61,8 +72,12 @@ test('a refused reminder is explained, and is set once it is allowed', async () 
 
   notifier.status = 'granted';
   await setAppState('active');
-  await eventually(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
-  expect([...notifier.scheduled.values()]).toMatchObject([{ type: 'daily', hour: 19, minute: 0 }]);
+  await eventually(() =>
+    expect(screen.queryByText(/Notifications are off/)).toBeNull(),
+  );
+  expect([...notifier.scheduled.values()]).toMatchObject([
+    { type: 'daily', hour: 19, minute: 0 },
+  ]);
   expect(notifier.channels.size).toBe(isIos ? 0 : 1);
 
   const picked = new Date(2027, 0, 1, 7, 5);
@@ -72,11 +87,15 @@ test('a refused reminder is explained, and is set once it is allowed', async () 
     await act(async () => wheel.props.onValueChange({}, picked));
     await tap('Done');
   } else {
-    require('@react-native-community/datetimepicker/jest').mockAndroidDialogDateChange(picked);
+    require('@react-native-community/datetimepicker/jest').mockAndroidDialogDateChange(
+      picked,
+    );
     await tap('Reminder time');
   }
   await eventually(() =>
-    expect([...notifier.scheduled.values()]).toMatchObject([{ hour: 7, minute: 5 }]),
+    expect([...notifier.scheduled.values()]).toMatchObject([
+      { hour: 7, minute: 5 },
+    ]),
   );
 
   await tap('Daily reminder', 'switch');

@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Root } from '@/app/Root';
@@ -24,13 +30,21 @@ jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('react-native-reanimated', () => {
   const actual = jest.requireActual('react-native-reanimated');
   const animated = new Map();
-  const noting = (name) => (...args) => {
-    for (const argument of args) {
-      if (typeof argument === 'function') animated.set(argument, name);
-    }
-    return actual[name](...args);
-  };
-  const hooks = ['useAnimatedStyle', 'useAnimatedProps', 'useAnimatedReaction', 'useDerivedValue', 'useFrameCallback'];
+  const noting =
+    (name) =>
+    (...args) => {
+      for (const argument of args) {
+        if (typeof argument === 'function') animated.set(argument, name);
+      }
+      return actual[name](...args);
+    };
+  const hooks = [
+    'useAnimatedStyle',
+    'useAnimatedProps',
+    'useAnimatedReaction',
+    'useDerivedValue',
+    'useFrameCallback',
+  ];
   return {
     __esModule: true,
     ...actual,
@@ -39,7 +53,7 @@ jest.mock('react-native-reanimated', () => {
   };
 });
 
-const PATIENCE = { timeout: 30_000 };
+const PATIENCE = { timeout: 15_000 };
 const LAYOUT = { x: 0, y: 0, width: 358, height: 480 };
 
 export const eventually = (check) => waitFor(check, PATIENCE);

@@ -2,7 +2,10 @@ import * as reanimated from 'react-native-reanimated';
 import * as worklets from 'react-native-worklets';
 
 // Their builds for a phone are worklets, even where those for Jest are not.
-const LIBRARY = new Set([...Object.values(reanimated), ...Object.values(worklets)]);
+const LIBRARY = new Set([
+  ...Object.values(reanimated),
+  ...Object.values(worklets),
+]);
 
 const isWorklet = (value) => value?.__workletHash !== undefined;
 
@@ -17,7 +20,9 @@ const isUsed = (code, name, isMember) => {
   const body = code
     .replace(/const\{[^}]*\}=this\.__closure;/, '')
     .replace(new RegExp(`(scheduleOnRN|runOnJS)\\(${word}\\b`, 'g'), '');
-  return new RegExp(`(?<![\\w.])${word}(\\?\\.)?\\(|\\.\\w+\\(${word}\\)`).test(body);
+  return new RegExp(`(?<![\\w.])${word}(\\?\\.)?\\(|\\.\\w+\\(${word}\\)`).test(
+    body,
+  );
 };
 
 /** Names what `root` would call on a phone's UI thread that cannot run there. */

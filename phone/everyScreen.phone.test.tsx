@@ -1,0 +1,124 @@
+import { act, screen } from '@testing-library/react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { EMPTY_SIDE } from '@/domain/library/sideContent';
+import { frontRoute } from '@/navigation/frontRoute';
+import { rootNavigation } from '@/navigation/rootNavigation';
+import { usePreferences } from '@/state/preferences';
+import { addSampleDeck } from '@/testing/sampleDeck';
+import { homeScreen } from './support/fakeWidgets';
+import { bootApp, checkScreen, eventually, see, tap } from './support/wholeApp';
+
+const visited = new Set(['Home']);
+
+const visit = async (route) => {
+  await eventually(() => expect(frontRoute()).toBe(route));
+  visited.add(route);
+  return checkScreen();
+};
+
+const open = (route, params) =>
+  act(async () => rootNavigation.navigate(route, params));
+
+/** One finger's path, fed to the stage as the gesture library would. */
+const drag = async (...points) => {
+  const [{ props }] = screen.UNSAFE_getAllByType(GestureDetector);
+  const { onTouchesDown, onTouchesMove, onTouchesUp } = props.gesture.handlers;
+  const state = { begin: jest.fn(), activate: jest.fn(), end: jest.fn() };
+  const send = (handler, [x, y]) => {
+    const touches = [{ id: 0, x, y }];
+    return act(async () =>
+      handler({ changedTouches: touches, allTouches: touches }, state),
+    );
+  };
+  await send(onTouchesDown, points[0]);
+  for (const point of points) await send(onTouchesMove, point);
+  await send(onTouchesUp, points.at(-1));
+};
+
+const addAnsweredDeck = async (library) => {
+  const deck = await addSampleDeck(library, { questions: 1, bareImages: 1 });
+  const [picture] = await library.files.list();
+  await library.files.write('media/voice.m4a', new Uint8Array(8));
+  const [id] = deck.questionIds;
+  await library.write((tx) =>
+    tx.put('answerExtras', [
+      {
+        ...EMPTY_SIDE,
+        id,
+        questionId: id,
+        text: 'Water rises as vapour.',
+        imageUris: [picture],
+        thumbnailUris: [picture],
+        audioUri: 'media/voice.m4a',
+        audioMs: 4000,
+      },
+    ]),
+  );
+  return deck;
+};
+
+test('every screen draws, and its gestures and animations are worklets', async () => {
+  const errors = jest.spyOn(console, 'error');
+  const { deckId, imageIds } = await bootApp(async (library) => {
+    usePreferences.setState({ trackingConsent: 'denied' });
+    return addAnsweredDeck(library);
+  });
+  await see('Water cycle');
+  await visit('Decks');
+  await open('DeckDetail', { deckId });
+  await see('Cram All');
+  await visit('DeckDetail');
+
+  await tap('Cram All');
+  await see(/^Start/);
+  await visit('CramSetup');
+  await tap('Start');
+  await see('Reveal');
+  await visit('Cram');
+  await tap('Reveal');
+  await tap('Knew it');
+  await see('Time taken');
+  await checkScreen();
+  await tap('Done');
+
+  await tap('Study');
+  await see('Reveal');
+  expect((await visit('Study')).gestures).toBeGreaterThan(0);
+  await tap('Reveal');
+  await see('Water rises as vapour.');
+  await checkScreen();
+  await tap('Open image');
+  await checkScreen();
+  await tap('Close');
+  await tap('Easy');
+  await see('Cards done');
+  await checkScreen();
+  await tap('Done');
+  await eventually(() =>
+    expect(JSON.stringify(homeScreen)).toMatch(/"(due|text)":"0"/),
+  );
+
+  await open('MaskEditor', { deckId, imageIds: imageIds.slice(1) });
+  await see('Find labels');
+  const editor = await visit('MaskEditor');
+  expect(editor.animations).toBeGreaterThan(0);
+  await drag([60, 200], [120, 240], [180, 280]);
+  await see('Save 1 question');
+  await drag([120, 240]);
+  await see('Answer');
+  await checkScreen();
+  await tap('Save');
+
+  await open('ApkgImport');
+  await visit('ApkgImport');
+  await open('Paywall', { reason: 'apkg' });
+  await see(/^Buy for/);
+  await visit('Paywall');
+  await open('Home', { screen: 'Settings' });
+  await see('Storage');
+  await visit('Settings');
+
+  const { routeNames } = rootNavigation.getRootState();
+  expect(routeNames.filter((name) => !visited.has(name))).toEqual([]);
+  expect(errors.mock.calls.map(([message]) => message)).toEqual([]);
+});
