@@ -52,14 +52,16 @@ export const MaskedImage = ({
         contentFit="fill"
         allowDownscaling={isThumbnail}
         onDisplay={onDisplay}
-        style={{
-          position: 'absolute',
-          width,
-          height,
-          left: whole.x * size.width + (across - width) / 2,
-          top: whole.y * size.height + (down - height) / 2,
-          transform: [{ rotate: `${image.rotation}deg` }],
-        }}
+        style={[
+          styles.picture,
+          {
+            width,
+            height,
+            left: whole.x * size.width + (across - width) / 2,
+            top: whole.y * size.height + (down - height) / 2,
+            transform: [{ rotate: `${image.rotation}deg` }],
+          },
+        ]}
       />
       <MaskLayer
         masks={[covers, ...masks]}
@@ -72,5 +74,6 @@ export const MaskedImage = ({
 };
 
 const styles = StyleSheet.create({
+  picture: { position: 'absolute', pointerEvents: 'none' },
   window: { overflow: 'hidden' },
 });

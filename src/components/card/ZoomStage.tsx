@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors } from '@/tokens/colors';
 import { radius } from '@/tokens/scales';
+import { StagePicture } from './StagePicture';
 import { useBrowserInput } from './useBrowserInput';
 import type { StageControl } from './useStage';
 import { type Finger, useStageGesture } from './useStageGesture';
@@ -26,28 +26,19 @@ export const ZoomStage = ({
   overlay,
   style,
 }: Props): ReactElement => {
-  const { camera, sizes, onLayout } = control;
   const gesture = useStageGesture(control, finger);
   const surface = useRef<View>(null);
   useBrowserInput(surface, control);
-  const placement = useAnimatedStyle(() => {
-    const { x, y, zoom } = camera.get();
-    return {
-      transform: [{ translateX: x }, { translateY: y }, { scale: zoom }],
-    };
-  });
   return (
     <View
       ref={surface}
       testID="zoom-stage"
       style={[styles.card, style]}
-      onLayout={onLayout}
+      onLayout={control.onLayout}
     >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View style={[styles.picture, sizes.picture, placement]}>
-            {sizes.picture.width > 0 ? children : null}
-          </Animated.View>
+          <StagePicture control={control}>{children}</StagePicture>
         </View>
       </GestureDetector>
       {overlay}
@@ -61,12 +52,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.xl,
     backgroundColor: colors.paper,
-  },
-  picture: {
-    position: 'absolute',
-    left: 0,
-    top: 0,
-    transformOrigin: 'top left',
-    pointerEvents: 'none',
   },
 });

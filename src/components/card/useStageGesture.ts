@@ -43,12 +43,19 @@ export const useStageGesture = (
   const touches = useSharedValue<Touch[]>([]);
   /** Where the finger came down; null once a second one has joined it. */
   const start = useSharedValue<Point | null>(null);
+  const hasMovedCamera = useSharedValue(false);
 
   return useMemo(() => {
     const dropStroke = (): void => {
       'worklet';
       if (start.get()) finger?.cancel?.();
       start.set(null);
+    };
+    const carry = (from: Point, to: Point, factor: number): void => {
+      'worklet';
+      const before = camera.get();
+      camera.set(moveCamera(before, from, to, factor, sizes));
+      if (before.zoom > 1 || factor > 1) hasMovedCamera.set(true);
     };
     return Gesture.Manual()
       .shouldCancelWhenOutside(false)
@@ -78,14 +85,12 @@ export const useStageGesture = (
         const [a1, b1] = after;
         if (!a0 || !a1) return;
         if (b0 && b1) {
-          const factor = gap(a1, b1) / gap(a0, b0);
-          const [from, to] = [middle(a0, b0), middle(a1, b1)];
-          camera.set(moveCamera(camera.get(), from, to, factor, sizes));
+          carry(middle(a0, b0), middle(a1, b1), gap(a1, b1) / gap(a0, b0));
           return;
         }
         const origin = start.get();
         if (origin && finger?.move?.(a1, origin)) return;
-        camera.set(moveCamera(camera.get(), a0, a1, 1, sizes));
+        carry(a0, a1, 1);
       })
       .onTouchesUp(({ changedTouches }, state) => {
         'worklet';
@@ -96,9 +101,7 @@ export const useStageGesture = (
           finger?.up?.({ x: lifted.x, y: lifted.y }, origin);
         const left = without(touches.get(), changedTouches);
         touches.set(left);
-        if (left.length > 0) return;
-        state.end();
-        if (!origin) scheduleOnRN(setZoom, camera.get().zoom);
+        if (left.length === 0) state.end();
       })
       .onTouchesCancelled((_, state) => {
         'worklet';
@@ -108,6 +111,8 @@ export const useStageGesture = (
         'worklet';
         dropStroke();
         touches.set([]);
+        if (hasMovedCamera.get()) scheduleOnRN(setZoom, camera.get().zoom);
+        hasMovedCamera.set(false);
       });
-  }, [camera, sizes, setZoom, finger, touches, start]);
+  }, [camera, sizes, setZoom, finger, touches, start, hasMovedCamera]);
 };

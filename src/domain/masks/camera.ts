@@ -25,28 +25,37 @@ export const fitInside = (content: Size, room: Size): Size => {
   return { width: content.width * scale, height: content.height * scale };
 };
 
-const keepOnAxis = (
-  start: number,
-  length: number,
-  room: number,
-  slack: number,
-): number => {
+const limited = (
+  camera: Camera,
+  { stage, picture }: StageSizes,
+  staysCentred: boolean,
+): Camera => {
   'worklet';
-  const centred = (room - length) / 2;
-  const play = Math.max(0, -centred + slack);
-  return clamp(start, centred - play, centred + play);
-};
-
-export const keepInView = (camera: Camera, sizes: StageSizes): Camera => {
-  'worklet';
-  const { stage, picture } = sizes;
   const zoom = clamp(camera.zoom, 1, MAX_ZOOM);
   const slack = OVERPAN_PT * Math.min(1, (zoom - 1) * 2);
+  const onAxis = (start: number, length: number, room: number): number => {
+    const centred = (room - length * zoom) / 2;
+    const spare = staysCentred ? -centred : (length * (zoom - 1)) / 2;
+    const play = Math.max(0, spare + slack);
+    return clamp(start, centred - play, centred + play);
+  };
   return {
     zoom,
-    x: keepOnAxis(camera.x, picture.width * zoom, stage.width, slack),
-    y: keepOnAxis(camera.y, picture.height * zoom, stage.height, slack),
+    x: onAxis(camera.x, picture.width, stage.width),
+    y: onAxis(camera.y, picture.height, stage.height),
   };
+};
+
+/** Fills as much of the stage with the picture as the zoom allows. */
+export const keepInView = (camera: Camera, sizes: StageSizes): Camera => {
+  'worklet';
+  return limited(camera, sizes, true);
+};
+
+/** Looser, so that a pinch anywhere on the picture stays under the fingers. */
+const keepInReach = (camera: Camera, sizes: StageSizes): Camera => {
+  'worklet';
+  return limited(camera, sizes, false);
 };
 
 export const wholePicture = (sizes: StageSizes): Camera => {
@@ -67,7 +76,7 @@ export const moveCamera = (
   const grown = zoom / camera.zoom;
   const x = to.x - (from.x - camera.x) * grown;
   const y = to.y - (from.y - camera.y) * grown;
-  return keepInView({ x, y, zoom }, sizes);
+  return keepInReach({ x, y, zoom }, sizes);
 };
 
 /** From a point on the stage to fractions of the shown picture. */
@@ -98,4 +107,18 @@ export const toStageRect = (
     w: rect.w * width,
     h: rect.h * height,
   };
+};
+
+/** The camera that keeps the zoom and the middle when the sizes change. */
+export const carryCamera = (
+  camera: Camera,
+  from: StageSizes,
+  to: StageSizes,
+): Camera => {
+  const { zoom } = camera;
+  const middle = { x: from.stage.width / 2, y: from.stage.height / 2 };
+  const seen = toPicturePoint(middle, camera, from.picture);
+  const x = to.stage.width / 2 - seen.x * to.picture.width * zoom;
+  const y = to.stage.height / 2 - seen.y * to.picture.height * zoom;
+  return keepInReach({ x, y, zoom }, to);
 };

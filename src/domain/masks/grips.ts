@@ -34,7 +34,7 @@ const sideOf = (offset: number, length: number): Side => {
 };
 
 /** What a finger takes hold of, in stage points; null beside the box. */
-export const gripAt = (box: Rect, finger: Point): Grip | null => {
+const gripAt = (box: Rect, finger: Point): Grip | null => {
   'worklet';
   const frame = handleFrame(box);
   const centre = centreOf(frame);
@@ -47,6 +47,29 @@ export const gripAt = (box: Rect, finger: Point): Grip | null => {
     return { x: dx < 0 ? -1 : 1, y: dy < 0 ? -1 : 1 };
   }
   return { x: sideOf(dx, frame.w), y: sideOf(dy, frame.h) };
+};
+
+/**
+ * A drag along an edge can't mean that edge. From inside the box it moves the
+ * box; from outside it is a stroke, over the next line of text for one.
+ */
+export const gripForDrag = (
+  box: Rect,
+  start: Point,
+  towards: Point,
+): Grip | null => {
+  'worklet';
+  const grip = gripAt(box, start);
+  if (!grip || (grip.x === 0) === (grip.y === 0)) return grip;
+  const dx = Math.abs(towards.x - start.x);
+  const dy = Math.abs(towards.y - start.y);
+  const runsAlong = grip.x === 0 ? dx > 3 * dy : dy > 3 * dx;
+  if (!runsAlong) return grip;
+  const centre = centreOf(box);
+  const isInside =
+    Math.abs(start.x - centre.x) <= box.w / 2 &&
+    Math.abs(start.y - centre.y) <= box.h / 2;
+  return isInside ? WHOLE_BOX : null;
 };
 
 const dragSide = (

@@ -40,6 +40,11 @@ export const centreOf = ({ x, y, w, h }: Rect): Point => {
   return { x: x + w / 2, y: y + h / 2 };
 };
 
+export const grown = ({ x, y, w, h }: Rect, by: number): Rect => {
+  'worklet';
+  return { x: x - by, y: y - by, w: w + 2 * by, h: h + 2 * by };
+};
+
 /** How much of `rect` lies under `other`, from 0 to 1. */
 export const shareUnder = (rect: Rect, other: Rect): number => {
   const common = intersection(rect, other);

@@ -10,7 +10,7 @@ import { radius } from '@/tokens/scales';
 import { boxStyle, liveBoxStyles } from './boxStyle';
 import type { LiveMarks } from './useLiveMarks';
 
-const DOT = 13;
+const DOT = 12;
 const BAR = { long: 18, short: 7 };
 /** A shorter side has no room to show its handle, which works all the same. */
 const BAR_SIDE_PT = 56;

@@ -10,7 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Row';
-import { keepInView, MAX_ZOOM } from '@/domain/masks/camera';
+import { MAX_ZOOM, moveCamera } from '@/domain/masks/camera';
 import { colors } from '@/tokens/colors';
 import { radius, shadows, sizes, space } from '@/tokens/scales';
 import type { EditorView } from './useView';
@@ -32,12 +32,12 @@ export const ZoomPad = ({ control, view }: Props): ReactElement => {
         .minDistance(0)
         .onChange(({ changeX, changeY }) => {
           'worklet';
-          const { x, y, zoom: now } = camera.get();
-          const gain = now * PAN_PER_ZOOM;
-          const moved = { x: x + changeX * gain, y: y + changeY * gain };
-          camera.set(keepInView({ ...moved, zoom: now }, stageSizes));
+          const now = camera.get();
+          const gain = now.zoom * PAN_PER_ZOOM;
+          const to = { x: changeX * gain, y: changeY * gain };
+          camera.set(moveCamera(now, { x: 0, y: 0 }, to, 1, stageSizes));
         })
-        .onEnd(() => {
+        .onFinalize(() => {
           'worklet';
           scheduleOnRN(setZoom, camera.get().zoom);
         }),

@@ -3,6 +3,7 @@ import {
   type MaskLook,
   type PaintedMask,
 } from '@/components/card/maskLooks';
+import { paintQuestion } from '@/components/question/paintQuestion';
 import { openLabels } from '@/domain/masks/boxes';
 import { type Markup, rectsOf } from '@/domain/masks/draft';
 import { colors } from '@/tokens/colors';
@@ -48,21 +49,22 @@ export const paintEditor = (scene: Scene): PaintedMask[] => {
     look: isPeeking && !isPreview ? PEEKED : MASK_LOOKS.cover,
   };
 
+  if (isPreview) {
+    const askedId = mode.box.maskId ?? '';
+    const { isRevealed } = mode;
+    return [
+      covers,
+      ...paintQuestion(markup.masks, askedId, isRevealed, scene.hidesOthers),
+    ];
+  }
+
   const masks = markup.masks.map((mask, index): PaintedMask => {
     const { id } = mask;
     const rects = rectsOf(mask);
     if (id !== chosen?.maskId) {
-      if (isPreview) {
-        const look = scene.hidesOthers ? MASK_LOOKS.hidden : MASK_LOOKS.faint;
-        return { id, rects, look };
-      }
       const look = isPeeking ? PEEKED : MASK_LOOKS.drawn;
       const label = String(index + 1);
       return { id, rects, look, label, isMarked: answered.has(id) };
-    }
-    if (isPreview) {
-      const look = mode.isRevealed ? MASK_LOOKS.revealed : MASK_LOOKS.asked;
-      return { id, rects, look, label: '?' };
     }
     const rest = rects.filter((_, part) => !hasHandles || part !== chosen.part);
     return { id, rects: rest, look: MASK_LOOKS.selected };

@@ -6,7 +6,12 @@ import type { Finger } from '@/components/card/useStageGesture';
 import { classifyStroke } from '@/domain/labels/classifyStroke';
 import { swipeBand } from '@/domain/labels/swipeBand';
 import { toPicturePoint, toStageRect } from '@/domain/masks/camera';
-import { dragBox, type Grip, gripAt, heldPoint } from '@/domain/masks/grips';
+import {
+  dragBox,
+  type Grip,
+  gripForDrag,
+  heldPoint,
+} from '@/domain/masks/grips';
 import { type Point, type Rect, rectBetween } from '@/domain/masks/rect';
 import { clamp } from '@/utils/clamp';
 import type { LiveMarks } from './useLiveMarks';
@@ -44,9 +49,15 @@ export const useDrawingFinger = (
     const follow = (at: Point, start: Point): boolean => {
       'worklet';
       const kind = classifyStroke(at.x - start.x, at.y - start.y);
-      if (kind === 'tap' && !isDragging.get()) return true;
-      isDragging.set(true);
       const view = camera.get();
+      if (!isDragging.get()) {
+        if (kind === 'tap') return true;
+        isDragging.set(true);
+        const box = held.get();
+        const grip =
+          box && gripForDrag(toStageRect(box, view, picture), start, at);
+        hold.set(box && grip ? { grip, box } : null);
+      }
       const from = toPicturePoint(start, view, picture);
       const to = toPicturePoint(at, view, picture);
       const width = picture.width * view.zoom;
@@ -82,16 +93,10 @@ export const useDrawingFinger = (
       stroke.set(null);
       focus.set(null);
       hold.set(null);
+      isDragging.set(false);
     };
 
     return {
-      down: (at) => {
-        'worklet';
-        isDragging.set(false);
-        const box = held.get();
-        const grip = box && gripAt(toStageRect(box, camera.get(), picture), at);
-        hold.set(box && grip ? { grip, box } : null);
-      },
       move: follow,
       up: (at, start) => {
         'worklet';

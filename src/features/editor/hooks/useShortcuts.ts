@@ -2,7 +2,7 @@ import type { Point } from '@/domain/masks/rect';
 import { chosenBox, DRAWING } from '../session/editorState';
 import * as tools from '../session/tools';
 import type { Editor } from './useEditor';
-import { type KeyPress, useKeys } from './useKeys';
+import { type KeyPress, useKeyPresses } from './useKeyPresses';
 
 const ARROWS: Record<string, Point> = {
   ArrowLeft: { x: -1, y: 0 },
@@ -48,7 +48,7 @@ const actionFor = (
 };
 
 export const useShortcuts = (editor: Editor): void =>
-  useKeys((press) => {
+  useKeyPresses((press) => {
     const action = actionFor(editor, press);
     action?.();
     return action !== undefined;

@@ -9,4 +9,4 @@ export interface KeyPress {
 export type KeyHandler = (press: KeyPress) => boolean;
 
 /** A phone hands no keys to an app; a keyboard reaches its buttons by Tab. */
-export const useKeys = (_onKey: KeyHandler): void => undefined;
+export const useKeyPresses = (_onKey: KeyHandler): void => undefined;

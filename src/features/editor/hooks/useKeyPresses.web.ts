@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { usePrompts } from '@/state/prompts';
-import type { KeyHandler } from './useKeys';
+import type { KeyHandler } from './useKeyPresses';
 
-export const useKeys = (onKey: KeyHandler): void => {
+export const useKeyPresses = (onKey: KeyHandler): void => {
   const navigation = useNavigation();
   const listen = useEffectEvent((event: KeyboardEvent) => {
     const isAsking = usePrompts.getState().confirmations.length > 0;

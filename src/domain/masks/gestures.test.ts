@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { fitInside, moveCamera, toPicturePoint, wholePicture } from './camera';
+import { toFramedPoint, toStoredPoint } from './framing';
+import { dragBox, gripForDrag, WHOLE_BOX } from './grips';
+
+const between = (min, max) => fc.double({ min, max, noNaN: true });
+const inPicture = fc.record({ x: between(0, 1), y: between(0, 1) });
+const side = fc.constantFrom(-1, 0, 1);
+
+it('a pinch keeps any point of any picture under the fingers, up to 8×', () => {
+  const stage = { width: 358, height: 540 };
+  const shape = fc.record({ width: between(1, 9), height: between(1, 9) });
+  fc.assert(
+    fc.property(shape, inPicture, between(1, 12), (content, seen, factor) => {
+      const sizes = { stage, picture: fitInside(content, stage) };
+      const start = wholePicture(sizes);
+      const fingers = {
+        x: start.x + seen.x * sizes.picture.width,
+        y: start.y + seen.y * sizes.picture.height,
+      };
+      const camera = moveCamera(start, fingers, fingers, factor, sizes);
+      const after = toPicturePoint(fingers, camera, sizes.picture);
+      expect(camera.zoom).toBe(Math.min(factor, 8));
+      expect(Math.hypot(after.x - seen.x, after.y - seen.y)).toBeLessThan(1e-9);
+    }),
+  );
+});
+
+it('a shown point maps back to itself through any turn and crop', () => {
+  const crop = { x: 0.2, y: 0.1, w: 0.5, h: 0.7 };
+  const turn = fc.constantFrom(0, 90, 180, 270);
+  fc.assert(
+    fc.property(inPicture, turn, (point, rotation) => {
+      const framing = { crop, rotation };
+      const back = toFramedPoint(toStoredPoint(point, framing), framing);
+      expect(Math.hypot(back.x - point.x, back.y - point.y)).toBeLessThan(1e-9);
+    }),
+  );
+});
+
+it('no drag turns a box inside out or takes it off the picture', () => {
+  const box = { x: 0.3, y: 0.4, w: 0.2, h: 0.1 };
+  const by = fc.record({ x: between(-2, 2), y: between(-2, 2) });
+  fc.assert(
+    fc.property(fc.record({ x: side, y: side }), by, (grip, drag) => {
+      const least = { width: 0.02, height: 0.02 };
+      const { x, y, w, h } = dragBox(box, grip, drag, least);
+      expect(Math.min(x, y, 1 - x - w, 1 - y - h)).toBeGreaterThan(-1e-9);
+      expect(Math.min(w, h)).toBeGreaterThan(0.02 - 1e-9);
+    }),
+  );
+});
+
+it('a tiny box can still be moved, and held by each corner and edge', () => {
+  const box = { x: 97, y: 97, w: 6, h: 6 };
+  const gripAt = (x, y) => gripForDrag(box, { x, y }, { x: x + 6, y: y + 6 });
+  for (const x of [-1, 0, 1]) {
+    for (const y of [-1, 0, 1]) {
+      expect(gripAt(100 + 30 * x, 100 + 30 * y)).toEqual({ x, y });
+    }
+  }
+  expect(gripAt(108, 100)).toEqual(WHOLE_BOX);
+  expect(gripAt(140, 100)).toBeNull();
+});

@@ -1,0 +1,142 @@
+import sharp from 'sharp';
+import { expect, it, vi } from 'vitest';
+import { rgbaToGrey } from '@/domain/labels/greyImage';
+import { rotate } from '@/domain/masks/edits';
+import { selectRecords } from '@/services/library/tables';
+import { addSampleDeck } from '@/testing/sampleDeck';
+import {
+  SAMPLE_LABELS,
+  SAMPLE_SIZE,
+  sampleDiagram,
+} from '@/testing/sampleDiagram';
+import { openTestLibrary } from '@/testing/testLibrary';
+import { createBatch } from './batch';
+import { startDrawing } from './drawing';
+import { join, remove, select, travel } from './tools';
+
+const pixels = sampleDiagram()
+  .then((png) => sharp(png).ensureAlpha().raw().toBuffer())
+  .then((rgba) => rgbaToGrey(rgba, SAMPLE_SIZE));
+
+const swipeOver = ({ x, y, w, h }) => ({
+  from: { x: x + 0.25 * w, y: y + h / 2 },
+  to: { x: x + 0.75 * w, y: y + h / 2 },
+  ptPerImageWidth: 342,
+});
+
+const setUp = async ({ questions = 0, loadPixels = () => pixels } = {}) => {
+  const library = await openTestLibrary();
+  const deck = await addSampleDeck(library, {
+    questions,
+    bareImages: 1,
+    question: () => ({ state: 'review' }),
+  });
+  const parts = {
+    library,
+    loadPixels,
+    confirm: vi.fn(async () => false),
+    showProblem: vi.fn(),
+  };
+  const reopen = () => createBatch(parts, deck).open(0);
+  const { session } = await reopen();
+  return {
+    ...parts,
+    ...deck,
+    session,
+    reopen,
+    drawing: startDrawing(session),
+    shown: () => session.store.getState().markup.masks,
+    stored: () => library.read((sql) => selectRecords(sql, 'masks')),
+  };
+};
+
+it('a swipe made before the pixels are ready is fitted, even if saved at once', async () => {
+  const early = await setUp({
+    loadPixels: () => new Promise((resolve) => setTimeout(resolve, 20, pixels)),
+  });
+  const stroke = swipeOver(SAMPLE_LABELS[1]);
+  const band = early.drawing.draw(stroke, true);
+  travel(early.session, 'undo');
+  travel(early.session, 'redo');
+  await early.session.save();
+
+  const fitted = early.drawing.draw(stroke, true);
+  expect(fitted).not.toEqual(band);
+  expect(await early.stored()).toMatchObject([fitted]);
+});
+
+it('an unreadable image keeps its bands, and says so when labels are asked for', async () => {
+  const { drawing, session, stored } = await setUp({
+    loadPixels: () => Promise.reject(new Error('corrupt')),
+  });
+  const band = drawing.draw(swipeOver(SAMPLE_LABELS[1]), true);
+  await expect(drawing.findLabels()).rejects.toThrow('could not be read');
+  await session.save();
+  expect(await stored()).toMatchObject([band]);
+});
+
+it('a stroke that lands during a save starts the next draft', async () => {
+  const { library, drawing, session, stored, reopen } = await setUp();
+  drawing.draw(swipeOver(SAMPLE_LABELS[1]), false);
+  library.subscribe((kinds) => {
+    if (kinds.has('masks')) drawing.draw(swipeOver(SAMPLE_LABELS[2]), false);
+  });
+  await session.save();
+  await session.flush();
+  expect(await stored()).toHaveLength(1);
+  expect((await reopen()).session.store.getState().markup.masks).toHaveLength(
+    2,
+  );
+});
+
+it('a full disk is reported, and the masks are saved once there is room', async () => {
+  const { library, drawing, session, stored, showProblem } = await setUp();
+  const write = vi.spyOn(library, 'write');
+  write.mockRejectedValue(new Error('database or disk is full'));
+  drawing.draw(swipeOver(SAMPLE_LABELS[1]), false);
+  await expect(session.save()).rejects.toThrow('disk is full');
+  expect(showProblem).toHaveBeenCalledOnce();
+  write.mockRestore();
+  await session.save();
+  expect(await stored()).toHaveLength(1);
+});
+
+it('history is lost only with consent, and undo stops at a save', async () => {
+  const { session, confirm, shown, questionIds } = await setUp({
+    questions: 3,
+  });
+  const box = { maskId: questionIds[0], part: 0 };
+  await remove(session, box);
+  select(session, box);
+  await join(session);
+  expect(confirm.mock.calls.map(([{ title }]) => title)).toEqual([
+    'Delete and lose 1 question?',
+    'Join and lose 1 question?',
+  ]);
+  expect(shown()).toHaveLength(3);
+
+  confirm.mockResolvedValue(true);
+  await remove(session, box);
+  await session.save();
+  travel(session, 'undo');
+  expect(shown().map(({ id }) => id)).toEqual(questionIds.slice(1));
+});
+
+it('undo does not bring back what sync deleted meanwhile', async () => {
+  const { library, session, shown, questionIds } = await setUp({
+    questions: 2,
+  });
+  session.edit(rotate);
+  await library.write((tx) => tx.remove('masks', [questionIds[0]]));
+  await session.refresh();
+  travel(session, 'undo');
+  expect(shown().map(({ id }) => id)).toEqual([questionIds[1]]);
+});
+
+it('a batch passes over images that have been deleted', async () => {
+  const { library, imageIds, reopen } = await setUp({ questions: 1 });
+  await library.write((tx) => tx.remove('images', [imageIds[0]]));
+  expect((await reopen()).imageIds).toEqual([imageIds[1]]);
+  await library.write((tx) => tx.remove('images', [imageIds[1]]));
+  expect(await reopen()).toBeNull();
+});
