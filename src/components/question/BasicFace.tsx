@@ -70,6 +70,7 @@ export const BasicFace = ({
       {hasContent(media) ? (
         <AnswerPanel
           key={turn}
+          isMain
           content={media}
           autoplays={autoplays}
           isActive={isActive}

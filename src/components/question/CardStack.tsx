@@ -1,6 +1,7 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AnswerPanel } from '@/components/answer/AnswerPanel';
+import { usePreparedAnswer } from '@/components/answer/usePreparedAnswer';
 import { hasContent } from '@/domain/library/sideContent';
 import type { AskedCard } from '@/domain/study/askedCard';
 import { space } from '@/tokens/scales';
@@ -26,6 +27,7 @@ export const CardStack = ({
   onSwipe,
 }: Props): ReactElement => {
   const { card, turn, isMuted, isActive } = asking;
+  usePreparedAnswer(card?.answer ?? null);
   const ahead = useDeferredValue(asking.nextCard);
   const isAheadOwn = ahead?.picture && ahead.question.id !== card?.question.id;
 
@@ -60,10 +62,11 @@ export const CardStack = ({
           />
         ) : null}
         {hasContent(answer) ? (
-          <ExtrasSlot content={answer}>
+          <ExtrasSlot content={answer} isMain={!picture}>
             {isRevealed ? (
               <AnswerPanel
                 content={answer}
+                isMain={!picture}
                 autoplays={!isMuted}
                 isActive={isActive}
               />

@@ -27,6 +27,7 @@ export const Dock = ({
           key={action.label}
           {...action}
           isMain={action.label === main}
+          isRound={actions.some(({ label }) => label === main)}
           disabled={disabled || isGuarded}
         />
       ))}

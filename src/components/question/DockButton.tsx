@@ -19,7 +19,9 @@ export interface DockAction {
 }
 
 interface Props extends DockAction {
-  isMain?: boolean;
+  isMain: boolean;
+  /** Like the gold button beside it. */
+  isRound: boolean;
   /** It keeps its look: the guard between two taps is too brief to show. */
   disabled: boolean;
 }
@@ -32,7 +34,8 @@ export const DockButton = ({
   icon,
   detail,
   remark,
-  isMain = false,
+  isMain,
+  isRound,
   disabled,
   onPress,
 }: Props): ReactElement => {
@@ -46,7 +49,12 @@ export const DockButton = ({
     <Tappable
       aria-label={[label, detail, remark?.words].filter(Boolean).join(', ')}
       disabled={disabled}
-      style={[styles.button, isMain && styles.main, { minHeight }]}
+      style={[
+        styles.button,
+        isMain && styles.main,
+        isRound && styles.round,
+        { minHeight },
+      ]}
       onPress={onPress}
     >
       <Row style={styles.line}>
@@ -87,8 +95,8 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.panel,
   },
+  round: { borderRadius: radius.pill, paddingHorizontal: space.md },
   main: {
-    borderRadius: radius.pill,
     borderColor: colors.gold,
     backgroundColor: colors.gold,
   },

@@ -1,5 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { SideContent } from '@/domain/library/records';
 import { colors } from '@/tokens/colors';
@@ -8,14 +13,17 @@ import { textStyles } from '@/tokens/type';
 
 interface Props {
   content: SideContent;
+  /** A basic card's whole answer, whose size must not hint at it. */
+  isMain: boolean;
   /** The answer panel, once revealed. */
   children: ReactNode;
 }
 
 // Generous guesses at the panel's parts; where they fall short, it scrolls.
 const FRAME_PT = 2 * space.lg + 2;
-const IMAGES_PT = 96;
-const PLAYER_PT = 72;
+const IMAGES_PT = 80;
+const PLAYER_PT = 70;
+const SHORT_SCREEN_PT = 700;
 const LETTER_PT = 8.5;
 
 const heightOf = (
@@ -41,15 +49,24 @@ const heightOf = (
  * Room for the extras, kept from the start: Reveal then neither moves the
  * image nor hides any of it.
  */
-export const ExtrasSlot = ({ content, children }: Props): ReactElement => {
-  const { width, fontScale } = useWindowDimensions();
-  const height = heightOf(content, width, Math.min(2, fontScale));
+export const ExtrasSlot = ({
+  content,
+  isMain,
+  children,
+}: Props): ReactElement => {
+  const { width, height, fontScale } = useWindowDimensions();
+  const room: ViewStyle = isMain
+    ? styles.half
+    : {
+        height: heightOf(content, width, Math.min(2, fontScale)),
+        maxHeight: height < SHORT_SCREEN_PT ? '38%' : '42%',
+      };
   return (
-    <View style={[styles.slot, { height }]}>
+    <View style={room}>
       {children ?? (
         <View style={styles.waiting}>
           <AppText kind="caption" color="textHint" centered>
-            More shows here
+            {isMain ? 'The answer shows here' : 'Extras show here'}
           </AppText>
         </View>
       )}
@@ -58,11 +75,11 @@ export const ExtrasSlot = ({ content, children }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  slot: { maxHeight: '45%' },
+  half: { height: '48%' },
   waiting: {
     flex: 1,
     justifyContent: 'center',
-    borderRadius: radius.xxl,
+    borderRadius: radius.xl,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.divider,

@@ -55,7 +55,8 @@ export const PictureFace = ({
       sizes,
     );
   }, [asked, image, sizes]);
-  useLayoutEffect(() => moveTo(opening), [moveTo, opening]);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a card that comes straight back is framed again
+  useLayoutEffect(() => moveTo(opening), [moveTo, opening, turn]);
 
   const toggleCloseUp = useCallback(() => {
     const isZoomed = camera.get().zoom > ZOOMED_FROM;

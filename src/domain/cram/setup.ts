@@ -1,7 +1,18 @@
+import type { Deck } from '@/domain/library/records';
 import type { CramCard } from './order';
 
 export interface PoolCard extends CramCard {
   isNew: boolean;
+}
+
+/** What Cram is told of a deck. */
+export interface CramPool {
+  /** Null once it has been deleted. */
+  deck: Pick<Deck, 'name' | 'hideOthers'> | null;
+  /** Image by image in the deck's order, then the basic cards. */
+  cards: PoolCard[];
+  /** How many are past the free tier's limit. */
+  leftOut: number;
 }
 
 export type Scope = 'all' | 'images' | 'new' | 'forgotten';

@@ -4,7 +4,13 @@ import {
   type StageSizes,
   wholePicture,
 } from '@/domain/masks/camera';
-import { boundingRect, type Rect } from '@/domain/masks/rect';
+import {
+  boundingRect,
+  centreOf,
+  intersection,
+  type Rect,
+  WHOLE_IMAGE,
+} from '@/domain/masks/rect';
 
 // A label thinner than the first is hard to read; it is brought to the second.
 const SMALL_PT = 14;
@@ -13,38 +19,35 @@ const READABLE_PT = 20;
 const MOST_OF_STAGE = 0.5;
 const MOST_ZOOM = 5;
 const LEAST_WORTHWHILE_ZOOM = 1.2;
+const EDGE_PT = 12;
 
-/** How a question opens. `rects` are in fractions of the shown picture. */
+// Only the far edges may pull further in, which clears the corner's button.
+const centreOn = (fraction: number, length: number, room: number): number =>
+  length < room
+    ? (room - length) / 2
+    : Math.min(EDGE_PT, room / 2 - fraction * length);
+
+/** How a question opens. `boxes` are in fractions of the shown picture. */
 export const openingCamera = (
-  rects: readonly Rect[],
+  boxes: readonly Rect[],
   sizes: StageSizes,
 ): Camera => {
   const { stage, picture } = sizes;
+  const rects = boxes.flatMap((box) => intersection(box, WHOLE_IMAGE) ?? []);
   const thinnest = Math.min(
     ...rects.map(({ w, h }) => Math.min(w * picture.width, h * picture.height)),
   );
-  const { x, y, w, h } = boundingRect(rects);
+  const bounds = boundingRect(rects);
   const zoom = Math.min(
     MOST_ZOOM,
     READABLE_PT / thinnest,
-    (stage.width * MOST_OF_STAGE) / (w * picture.width),
-    (stage.height * MOST_OF_STAGE) / (h * picture.height),
+    (stage.width * MOST_OF_STAGE) / (bounds.w * picture.width),
+    (stage.height * MOST_OF_STAGE) / (bounds.h * picture.height),
   );
   const isWorthwhile = thinnest < SMALL_PT && zoom >= LEAST_WORTHWHILE_ZOOM;
   if (!isWorthwhile) return wholePicture(sizes);
-  const [width, height] = [picture.width * zoom, picture.height * zoom];
-  return keepInView(
-    {
-      zoom,
-      x:
-        width < stage.width
-          ? (stage.width - width) / 2
-          : stage.width / 2 - (x + w / 2) * width,
-      y:
-        height < stage.height
-          ? (stage.height - height) / 2
-          : stage.height / 2 - (y + h / 2) * height,
-    },
-    sizes,
-  );
+  const centre = centreOf(bounds);
+  const x = centreOn(centre.x, picture.width * zoom, stage.width);
+  const y = centreOn(centre.y, picture.height * zoom, stage.height);
+  return keepInView({ x, y, zoom }, sizes);
 };

@@ -12,11 +12,11 @@ import { byImage, type CramCard } from '@/domain/cram/order';
 import { fitInside } from '@/domain/masks/camera';
 import { rectsOf } from '@/domain/masks/draft';
 import { framedSize } from '@/domain/masks/framing';
+import { useListedCard } from '@/hooks/useCramDeck';
 import { colors } from '@/tokens/colors';
 import { radius, space } from '@/tokens/scales';
 import { countOf } from '@/utils/countOf';
 import { feel } from '@/utils/haptics';
-import { useCard } from '../hooks/useCard';
 
 interface Props {
   cards: readonly CramCard[];
@@ -27,7 +27,7 @@ interface Props {
 const TILE = { width: 96, height: 88 };
 
 const Thumbnail = ({ id }: CramCard): ReactElement | null => {
-  const picture = useCard(id)?.picture;
+  const picture = useListedCard(id)?.picture;
   if (!picture) return null;
   const rects = picture.masks.flatMap(rectsOf);
   return (

@@ -8,17 +8,14 @@ import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
 import type { CramPlan } from '@/domain/cram/session';
 import {
+  type CramPool,
   chooseCards,
   describeSpan,
   type PoolCard,
   type Scope,
   SECONDS_PER_CARD,
 } from '@/domain/cram/setup';
-import { useLibraryQuery } from '@/hooks/useLibraryQuery';
-import {
-  type CramPool,
-  listForgotten,
-} from '@/services/library/queries/cramPool';
+import { useForgotten } from '@/hooks/useCramDeck';
 import { space } from '@/tokens/scales';
 import { countOf } from '@/utils/countOf';
 import { describeProblem } from '@/utils/problems';
@@ -55,12 +52,9 @@ export const SetupForm = ({
     new Set(),
   );
   const [isByImage, setIsByImage] = useState(false);
-  // Only on demand: it reads the deck's whole history, and Start would wait.
-  const wantsForgotten = scope === 'forgotten';
-  const { data: forgottenIds, error } = useLibraryQuery(
-    ['forgotten', deckId, wantsForgotten],
-    async (sql) => (wantsForgotten ? listForgotten(sql, deckId) : null),
-    0,
+  const { data: forgottenIds, error } = useForgotten(
+    deckId,
+    scope === 'forgotten',
   );
   const choices = useMemo(() => {
     const narrow = (scope: Scope): readonly PoolCard[] =>

@@ -8,10 +8,10 @@ import { Tappable } from '@/components/ui/Tappable';
 import type { WeakSpot } from '@/domain/cram/results';
 import { fitInside } from '@/domain/masks/camera';
 import { framedSize } from '@/domain/masks/framing';
+import { useListedCard } from '@/hooks/useCramDeck';
 import { colors } from '@/tokens/colors';
 import { radius, sizes, space } from '@/tokens/scales';
 import { countOf } from '@/utils/countOf';
-import { useCard } from '../hooks/useCard';
 import { MissBadge } from './MissBadge';
 import { MissMap } from './MissMap';
 import { MissMapDialog } from './MissMapDialog';
@@ -23,7 +23,7 @@ interface Props {
 const TALLEST_PT = 420;
 
 export const WeakSpotTile = ({ spot }: Props): ReactElement => {
-  const card = useCard(spot.cards[0]?.id ?? '');
+  const card = useListedCard(spot.cards[0]?.id ?? '');
   const [isOpen, setIsOpen] = useState(false);
   const column = Math.min(useWindowDimensions().width, sizes.column);
   const width = column - 2 * (space.lg + space.sm);

@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { Page } from '@/components/ui/Page';
 import { type CramSession, phaseOf } from '@/domain/cram/session';
+import { useCramPool } from '@/hooks/useCramDeck';
 import type { ScreenProps } from '@/navigation/routes';
 import { CramQuestion } from '../components/CramQuestion';
 import { CramSummary } from '../components/CramSummary';
 import { RoundBreak } from '../components/RoundBreak';
 import { cram, useCram } from '../cramStore';
-import { useCramPool } from '../hooks/useCramPool';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useStayAwake } from '../hooks/useStayAwake';
 

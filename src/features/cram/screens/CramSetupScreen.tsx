@@ -5,11 +5,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
 import { TopBar } from '@/components/ui/TopBar';
+import { useCramPool } from '@/hooks/useCramDeck';
 import type { ScreenProps } from '@/navigation/routes';
 import { SetupForm } from '../components/SetupForm';
 import { describeLeftOut } from '../components/setupWords';
 import { cram } from '../cramStore';
-import { useCramPool } from '../hooks/useCramPool';
 
 export const CramSetupScreen = ({
   navigation,

@@ -1,18 +1,7 @@
-import type { PoolCard } from '@/domain/cram/setup';
-import type { Deck } from '@/domain/library/records';
+import type { CramPool } from '@/domain/cram/setup';
 import { findRecord } from '../tables';
 import type { Reader } from './reader';
 import { studyableTable } from './studyable';
-
-/** What Cram is told of a deck. */
-export interface CramPool {
-  /** Null once it has been deleted. */
-  deck: Pick<Deck, 'name' | 'hideOthers'> | null;
-  /** Image by image in the deck's order, then the basic cards. */
-  cards: PoolCard[];
-  /** How many are past the free tier's limit. */
-  leftOut: number;
-}
 
 export const loadCramPool = async (
   sql: Reader,

@@ -1,0 +1,41 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { CramPool } from '@/domain/cram/setup';
+import type { AskedCard } from '@/domain/study/askedCard';
+import {
+  listForgotten,
+  loadCramPool,
+} from '@/services/library/queries/cramPool';
+import { loadAskedCards } from '@/services/library/queries/studyCards';
+import { useLibraryQuery } from './useLibraryQuery';
+
+// With `useAsking`, this is all that Cram is given of the library: plain
+// data, and no handle through which anything could be written.
+
+// Long enough to pass from Cram Setup to Cram, or to scroll back to an item.
+const KEEP_MS = 30_000;
+
+export const useCramPool = (deckId: string): UseQueryResult<CramPool> =>
+  useLibraryQuery(
+    ['cramPool', deckId],
+    (sql) => loadCramPool(sql, deckId),
+    KEEP_MS,
+  );
+
+/** Null until wanted: it reads the deck's whole history, and Start would wait. */
+export const useForgotten = (
+  deckId: string,
+  isWanted: boolean,
+): UseQueryResult<string[] | null> =>
+  useLibraryQuery(
+    ['forgotten', deckId, isWanted],
+    async (sql) => (isWanted ? listForgotten(sql, deckId) : null),
+    0,
+  );
+
+/** For one item of a long list; undefined until read, and once deleted. */
+export const useListedCard = (id: string): AskedCard | undefined =>
+  useLibraryQuery(
+    ['listedCard', id],
+    (sql) => loadAskedCards(sql, [id]),
+    KEEP_MS,
+  ).data?.[id];
