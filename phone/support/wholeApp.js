@@ -53,6 +53,11 @@ jest.mock('react-native-reanimated', () => {
   };
 });
 
+// The app's own timers and queries update it between a test's steps.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 const PATIENCE = { timeout: 15_000 };
 const LAYOUT = { x: 0, y: 0, width: 358, height: 480 };
 

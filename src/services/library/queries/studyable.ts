@@ -13,7 +13,8 @@ export const studyableTable = async (sql: Reader): Promise<string> => {
   return row?.isPro
     ? 'studyable AS NOT MATERIALIZED (SELECT * FROM questions)'
     : `studyable AS MATERIALIZED (
-        SELECT q.* FROM questions q LEFT JOIN masks m ON m.id = q.maskId
+        SELECT q.* FROM questions q INDEXED BY questionsByAge
+        LEFT JOIN masks m ON m.id = q.maskId
         ORDER BY q.createdAt, m."order", q.id LIMIT ${FREE_QUESTIONS})`;
 };
 
