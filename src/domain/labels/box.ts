@@ -24,6 +24,15 @@ export const overlapY = (a: Box, b: Box): number =>
 export const sharedArea = (a: Box, b: Box): number =>
   Math.max(0, overlapX(a, b)) * Math.max(0, overlapY(a, b));
 
+export const distance = (a: Box, b: Box): number =>
+  Math.hypot(Math.min(0, overlapX(a, b)), Math.min(0, overlapY(a, b)));
+
+export const contains = (outer: Box, inner: Box): boolean =>
+  outer.left < inner.left &&
+  outer.right > inner.right &&
+  outer.top < inner.top &&
+  outer.bottom > inner.bottom;
+
 export const stretchOver = (box: Box, other: Box): void => {
   if (other.left < box.left) box.left = other.left;
   if (other.top < box.top) box.top = other.top;

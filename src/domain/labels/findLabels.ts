@@ -1,41 +1,56 @@
 import type { Rect } from '@/domain/masks/rect';
-import { enclose, heightOf, toRect, widthOf } from './box';
+import { toRect } from './box';
+import { BoxGrid } from './boxGrid';
 import type { GreyImage } from './greyImage';
+import type { Blob } from './ink/blobs';
 import { summariseCells } from './ink/cells';
-import { findBlobs } from './ink/findBlobs';
-import { DARK_INK, LIGHT_INK } from './ink/inkLimits';
-import { bandThrough } from './lines/band';
-import { piecesAlong } from './lines/piecesAlong';
-import { inkAround } from './lines/surroundings';
-import { coverOf, type TextLine, textLine } from './lines/textLine';
+import { inkLayer } from './ink/inkLayer';
+import { POLARITIES } from './ink/inkLimits';
+import { coverOf } from './lines/cover';
 import type { Steps } from './steps';
-import { chainGlyphs } from './suggest/chains';
+import {
+  type Candidate,
+  candidatesAmong,
+  SURE_SCORE,
+} from './suggest/candidates';
+import { chooseLabels, clashes, inReadingOrder } from './suggest/chooseLabels';
+import { isGlyph } from './suggest/phrases';
+import { turnedCandidates } from './suggest/turnedCandidates';
+
+const BLOBS_PER_STEP = 128;
+
+function* outside(labels: BoxGrid<Candidate>, blobs: Blob[]): Steps<Blob[]> {
+  const loose: Blob[] = [];
+  for (let start = 0; start < blobs.length; start += BLOBS_PER_STEP) {
+    const batch = blobs.slice(start, start + BLOBS_PER_STEP);
+    loose.push(...batch.filter((blob) => !clashes(blob, labels)));
+    yield;
+  }
+  return loose;
+}
 
 /** A mask for every label on an image, in reading order. */
 export function* findLabels(image: GreyImage): Steps<Rect[]> {
   const cells = yield* summariseCells(image);
-  const lines: TextLine[] = [];
-  for (const polarity of [DARK_INK, LIGHT_INK] as const) {
-    const blobs = yield* findBlobs(image, cells, polarity);
-    const glyphs = blobs.filter(
-      (blob) =>
-        heightOf(blob) >= 5 &&
-        heightOf(blob) < 120 &&
-        widthOf(blob) < 8 * heightOf(blob),
-    );
-    for (const chain of yield* chainGlyphs(glyphs)) {
-      if (chain.length < 3) continue;
-      const band = bandThrough(chain, 0);
-      const { left, right } = enclose(chain);
-      const pieces = piecesAlong(blobs, band, left, right);
-      if (!pieces.length) continue;
-      const line = textLine(pieces, band, polarity);
-      if (inkAround(image, line) < 0.12 && line.paper - line.ink > 60)
-        lines.push(line);
-      yield;
+  const candidates: Candidate[] = [];
+  // The gaps within dark letters look like light ink, and are skipped.
+  const sure = new BoxGrid<Candidate>();
+  for (const polarity of POLARITIES) {
+    const layer = yield* inkLayer(image, cells, polarity);
+    const glyphs = yield* outside(sure, layer.blobs.filter(isGlyph));
+    const across = yield* candidatesAmong(glyphs, layer);
+    for (const candidate of across) {
+      if (candidate.score >= SURE_SCORE) sure.add(candidate);
     }
+    const down = yield* turnedCandidates(yield* outside(sure, glyphs), layer);
+    candidates.push(...across, ...down);
   }
-  return lines
-    .sort((a, b) => a.top - b.top)
-    .map((line) => toRect(coverOf(line), image));
+  const masks: Rect[] = [];
+  for (const { line, place } of inReadingOrder(
+    yield* chooseLabels(candidates),
+  )) {
+    masks.push(toRect(place(coverOf(line)), image));
+    yield;
+  }
+  return masks;
 }

@@ -1,24 +1,58 @@
-import { type Box, stretchOver } from '../box';
+import { type Box, stretchOver, widthOf } from '../box';
+
+/** Grey levels of the strongest pixel and its background. Ink is the lower. */
+export interface Tone {
+  ink: number;
+  paper: number;
+}
+
+export const contrastOf = (tone: Tone): number => tone.paper - tone.ink;
 
 /** Consecutive ink pixels in one row. */
-export interface Run {
+export interface Run extends Tone {
   y: number;
   left: number;
   right: number;
 }
 
 /** Ink pixels that touch one another: a letter, a word or a piece of art. */
-export interface Blob extends Box {
+export interface Blob extends Box, Tone {
   runs: Run[];
   area: number;
   outline: number;
-  /** Its strongest pixel and the background there, with ink as the darker. */
-  ink: number;
-  paper: number;
 }
 
 /** Pen width: a long stroke's outline is twice its length. */
 export const penOf = (blob: Blob): number => (2 * blob.area) / blob.outline;
+
+const keepStronger = (tone: Tone, other: Tone) => {
+  if (other.ink > tone.ink) return;
+  tone.ink = other.ink;
+  tone.paper = other.paper;
+};
+
+/** The part of a blob inside a box. Its outline is an estimate. */
+export const partOf = (runs: readonly Run[], box: Box): Blob => {
+  const part: Blob = {
+    ...box,
+    runs: [],
+    area: 0,
+    outline: 2 * widthOf(box),
+    ink: 255,
+    paper: 0,
+  };
+  for (const run of runs) {
+    if (run.y < box.top || run.y >= box.bottom) continue;
+    const length =
+      Math.min(run.right, box.right) - Math.max(run.left, box.left);
+    if (length <= 0) continue;
+    part.runs.push(run);
+    part.area += length;
+    part.outline += 2;
+    keepStronger(part, run);
+  }
+  return part;
+};
 
 interface Growing extends Blob {
   mergedInto: Growing | null;
@@ -40,10 +74,7 @@ const merge = (a: Growing, b: Growing): Growing => {
   stretchOver(a, b);
   a.area += b.area;
   a.outline += b.outline;
-  if (b.ink < a.ink) {
-    a.ink = b.ink;
-    a.paper = b.paper;
-  }
+  keepStronger(a, b);
   b.mergedInto = a;
   return a;
 };
@@ -91,7 +122,7 @@ export class BlobBuilder {
       };
       this.started.push(owner);
     }
-    const run = { y, left, right, owner };
+    const run = { y, left, right, ink, paper, owner };
     this.current.push(run);
     owner.runs.push(run);
     owner.bottom = y + 1;
@@ -99,10 +130,7 @@ export class BlobBuilder {
     if (right > owner.right) owner.right = right;
     owner.area += right - left;
     owner.outline += 2 * (1 + right - left - joined);
-    if (ink < owner.ink) {
-      owner.ink = ink;
-      owner.paper = paper;
-    }
+    if (ink < owner.ink) keepStronger(owner, run);
   }
 
   blobs(): Blob[] {

@@ -22,13 +22,16 @@ export function* summariseCells(image: GreyImage): Steps<Cells> {
     const first = Math.floor(y / CELL) * width;
     let at = y * image.width;
     for (let cell = first; cell < first + width; cell++) {
-      let low = darkest[cell] as number;
-      let high = lightest[cell] as number;
-      for (const end = at + CELL; at < end; at++) {
-        const value = pixels[at] as number;
-        if (value < low) darkest[cell] = low = value;
-        if (value > high) lightest[cell] = high = value;
-      }
+      // Unrolled: without a JIT this is the hottest loop of all.
+      const a = pixels[at++] as number;
+      const b = pixels[at++] as number;
+      const c = pixels[at++] as number;
+      const d = pixels[at++] as number;
+      const isFlat = a === b && b === c && c === d;
+      const low = isFlat ? a : Math.min(a, b, c, d);
+      const high = isFlat ? a : Math.max(a, b, c, d);
+      if (low < (darkest[cell] as number)) darkest[cell] = low;
+      if (high > (lightest[cell] as number)) lightest[cell] = high;
     }
     if (y % ROWS_PER_STEP === 0) yield;
   }

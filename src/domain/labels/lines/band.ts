@@ -15,6 +15,38 @@ export const levelTop = (box: Box, slope: number): number =>
 export const levelBottom = (box: Box, slope: number): number =>
   box.bottom - slope * middleX(box) - (Math.abs(slope) * widthOf(box)) / 2;
 
+export const bandHeight = (band: Band): number => band.bottom - band.top;
+
+/** The upright box around a stretch of a band, with a margin in band heights. */
+export const boxAlong = (
+  band: Band,
+  left: number,
+  right: number,
+  margin: number,
+): Box => {
+  const reach = margin * bandHeight(band);
+  const [atLeft, atRight] = [band.slope * left, band.slope * right];
+  return {
+    left,
+    top: band.top - reach + Math.min(atLeft, atRight),
+    right,
+    bottom: band.bottom + reach + Math.max(atLeft, atRight),
+  };
+};
+
+/** How far a box sticks out above or below a band, in band heights. */
+export const reachOf = (box: Box, band: Band): number =>
+  Math.max(
+    band.top - levelTop(box, band.slope),
+    levelBottom(box, band.slope) - band.bottom,
+  ) / bandHeight(band);
+
+/** How much of a band's height a box fills. Negative when it lies outside. */
+export const fillOf = (box: Box, band: Band): number =>
+  (Math.min(levelBottom(box, band.slope), band.bottom) -
+    Math.max(levelTop(box, band.slope), band.top)) /
+  bandHeight(band);
+
 const MIN_BAND_PX = 4;
 
 export const bandThrough = (glyphs: readonly Box[], slope: number): Band => {

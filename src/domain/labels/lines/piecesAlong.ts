@@ -1,94 +1,174 @@
-import { type Box, heightOf, widthOf } from '../box';
-import type { Blob } from '../ink/blobs';
-import { type Band, levelBottom, levelTop } from './band';
+import {
+  type Box,
+  contains,
+  distance,
+  grow,
+  heightOf,
+  overlapY,
+  widthOf,
+} from '../box';
+import { type Blob, contrastOf, penOf } from '../ink/blobs';
+import { CELL } from '../ink/cells';
+import type { InkLayer } from '../ink/inkLayer';
+import { type Band, bandHeight, boxAlong, fillOf, reachOf } from './band';
 import { letterColumns } from './letterColumns';
 
 /**
  * Ink on a line of text: a whole `glyph`, a `mark` (dot, accent or dash), or
  * letters `cut` out of something larger.
  */
-export interface Piece extends Box {
+export interface Piece extends Blob {
   kind: 'glyph' | 'mark' | 'cut';
-  blob: Blob;
+  source: Blob;
 }
 
 // All in band heights.
-/** Brackets, stacked accents and Persian tails stay this close to the band. */
-const GLYPH_REACH = 1;
-const MARK_DISTANCE = 0.55;
-const MARK_REACH = 0.85;
-const LONGEST_MARK = 1.6;
+/** Brackets and Persian tails stay this close to the band. */
+const GLYPH_REACH = 1.25;
+const TALLEST_GLYPH = 2.7;
+const GLYPH_FILL = 0.4;
+const MARK_DISTANCE = 0.36;
+const MARK_REACH = 1.1;
+const LONGEST_MARK = 2.2;
 /** A blob this wide may be a letter with a leader line attached. */
 const WIDEST_LETTER = 1.8;
 /** A thin end longer than this is no part of a letter. */
 const LONGEST_SERIF = 1.2;
 
-const piece = (box: Box, kind: Piece['kind'], blob: Blob): Piece => ({
-  left: box.left,
-  top: box.top,
-  right: box.right,
-  bottom: box.bottom,
+/** A letter's stem or bowl spans this much; a line passing by does not. */
+const LETTER_SPAN = 0.5;
+const ACCENT = { width: 1.3, height: 0.65 };
+/** Where a letter of the next line is looked for, and its least height. */
+const NEIGHBOUR = { reach: 1.1, height: 0.45 };
+/** A leader is no thicker than this many pen widths. */
+const LEADER_PENS = 1.5;
+
+const piece = (blob: Blob, kind: Piece['kind'], source = blob): Piece => ({
+  left: blob.left,
+  top: blob.top,
+  right: blob.right,
+  bottom: blob.bottom,
+  runs: blob.runs,
+  area: blob.area,
+  outline: blob.outline,
+  ink: blob.ink,
+  paper: blob.paper,
   kind,
-  blob,
+  source,
 });
 
+/** A box or a pill drawn around text. Chinese 国 is too narrow to count. */
+export const isFrame = (blob: Blob, layer: InkLayer): boolean =>
+  heightOf(blob) > 12 &&
+  widthOf(blob) > 1.15 * heightOf(blob) &&
+  blob.outline > 2.6 * (widthOf(blob) + heightOf(blob)) &&
+  layer.grid
+    .touching(blob)
+    .some(
+      (inner) =>
+        heightOf(inner) > 0.3 * heightOf(blob) && contains(blob, inner),
+    );
+
 const withoutLeaders = (blob: Blob, band: Band): Piece[] => {
-  const letters = letterColumns(blob, band, blob);
-  const first = letters[0];
-  const last = letters.at(-1);
-  if (!first || !last) return [];
-  const serif = LONGEST_SERIF * (band.bottom - band.top);
-  if (first.left - blob.left <= serif && blob.right - last.right <= serif) {
-    return [piece(blob, 'glyph', blob)];
-  }
-  return letters.map((box) => piece(box, 'cut', blob));
+  const letters = letterColumns(
+    blob,
+    band,
+    blob,
+    Math.min(LETTER_SPAN * bandHeight(band), LEADER_PENS * penOf(blob) + 1),
+  );
+  const left = letters[0]?.left ?? Infinity;
+  const right = letters.at(-1)?.right ?? -Infinity;
+  const serif = LONGEST_SERIF * bandHeight(band);
+  return left - blob.left <= serif && blob.right - right <= serif
+    ? [piece(blob, 'glyph')]
+    : letters.map((letter) => piece(letter, 'cut', blob));
 };
 
-const piecesOf = (blob: Blob, band: Band, within: Box): Piece[] => {
-  const height = band.bottom - band.top;
-  const top = levelTop(blob, band.slope);
-  const bottom = levelBottom(blob, band.slope);
-  const reach = Math.max(band.top - top, bottom - band.bottom) / height;
-  const inside =
-    (Math.min(bottom, band.bottom) - Math.max(top, band.top)) / height;
-  if (reach > GLYPH_REACH) {
-    if (heightOf(blob) < height) return [];
-    return letterColumns(blob, band, within).map((box) =>
-      piece(box, 'cut', blob),
+const isMark = (blob: Blob, band: Band) => {
+  const fill = fillOf(blob, band);
+  if (fill <= -MARK_DISTANCE || reachOf(blob, band) >= MARK_REACH) return false;
+  const width = widthOf(blob) / bandHeight(band);
+  const height = heightOf(blob) / bandHeight(band);
+  if (fill <= 0) return width < ACCENT.width && height < ACCENT.height;
+  // Longer still is a low letter, such as Persian ب.
+  return width < (height > GLYPH_FILL ? 2 : 1) * LONGEST_MARK;
+};
+
+const piecesOf = (
+  blob: Blob,
+  band: Band,
+  within: Box,
+  layer: InkLayer,
+): Piece[] => {
+  const height = bandHeight(band);
+  const reach = reachOf(blob, band);
+  const fill = fillOf(blob, band);
+  if (fill < GLYPH_FILL) return isMark(blob, band) ? [piece(blob, 'mark')] : [];
+  const leavesImage = blob.top === 0 || blob.bottom > layer.image.height - CELL;
+  const tangled =
+    reach > (leavesImage ? GLYPH_REACH / 2 : GLYPH_REACH) ||
+    heightOf(blob) >
+      TALLEST_GLYPH * height + Math.abs(band.slope) * widthOf(blob);
+  if (tangled) {
+    return letterColumns(blob, band, within, LETTER_SPAN * height).map(
+      (letter) => piece(letter, 'cut', blob),
     );
   }
-  if (inside < 0.4) {
-    const isMark =
-      inside > -MARK_DISTANCE &&
-      reach < MARK_REACH &&
-      widthOf(blob) < LONGEST_MARK * height;
-    return isMark ? [piece(blob, 'mark', blob)] : [];
-  }
+  if (reach > 0.25 && isFrame(blob, layer)) return [];
   return widthOf(blob) > WIDEST_LETTER * height
     ? withoutLeaders(blob, band)
-    : [piece(blob, 'glyph', blob)];
+    : [piece(blob, 'glyph')];
+};
+
+/** A mark outside the band belongs to whichever line's letter is nearest. */
+const ownsMark = (
+  mark: Piece,
+  pieces: Piece[],
+  band: Band,
+  layer: InkLayer,
+) => {
+  if (fillOf(mark, band) > 0 && reachOf(mark, band) < 0.3) return true;
+  const height = bandHeight(band);
+  let own = Infinity;
+  for (const other of pieces) {
+    if (
+      other.kind === 'mark' ||
+      other.left > mark.right + height ||
+      other.right < mark.left - height
+    )
+      continue;
+    if (contrastOf(mark) > 0.4 * contrastOf(other))
+      own = Math.min(own, distance(mark, other));
+  }
+  if (own > MARK_DISTANCE * height + 1) return false;
+  return !layer.grid
+    .touching(grow(mark, NEIGHBOUR.reach * height, own + 1))
+    .some(
+      (other) =>
+        other !== mark.source &&
+        fillOf(other, band) <= 0 &&
+        heightOf(other) > NEIGHBOUR.height * height &&
+        heightOf(other) < TALLEST_GLYPH * height &&
+        (distance(mark, other) < own ||
+          (fillOf(mark, band) < 0 &&
+            overlapY(mark, other) > 0.7 * heightOf(mark))),
+    );
 };
 
 /** The ink that belongs to a band between two x positions, left to right. */
 export const piecesAlong = (
-  blobs: readonly Blob[],
+  layer: InkLayer,
   band: Band,
   left: number,
   right: number,
 ): Piece[] => {
-  const reach = MARK_DISTANCE * (band.bottom - band.top);
-  const drops = [band.slope * left, band.slope * right];
-  const top = band.top - reach + Math.min(...drops);
-  const bottom = band.bottom + reach + Math.max(...drops);
-  const within = { left, top, right, bottom };
-  return blobs
+  const within = boxAlong(band, left, right, MARK_DISTANCE);
+  const pieces = layer.grid
+    .touching(within)
+    .flatMap((blob) => piecesOf(blob, band, within, layer));
+  return pieces
     .filter(
-      (blob) =>
-        blob.bottom > top &&
-        blob.top < bottom &&
-        blob.right > left &&
-        blob.left < right,
+      (mark) => mark.kind !== 'mark' || ownsMark(mark, pieces, band, layer),
     )
-    .flatMap((blob) => piecesOf(blob, band, within))
     .sort((a, b) => a.left - b.left);
 };

@@ -1,25 +1,39 @@
-import type { GreyImage } from '../greyImage';
-import type { TextLine } from './textLine';
+import type { Box } from '../box';
+import { contrastOf, type Tone } from '../ink/blobs';
+import type { InkLayer } from '../ink/inkLayer';
+import type { Band } from './band';
 
-const SAMPLES = 48;
+const SAMPLES = 32;
+/** Clears the letters' own soft edges. */
+const MARGIN_PX = 2;
 
-/** The share of the pixels just above and below a line that look like its ink. */
-export const inkAround = (image: GreyImage, line: TextLine): number => {
-  const { band, polarity } = line;
-  const limit = (line.ink + line.paper) / 2;
-  const middle = (band.top + band.bottom) / 2;
-  const distance = line.size / 2 + 2;
-  const stride = Math.max(1, Math.floor((line.right - line.left) / SAMPLES));
-  let inked = 0;
-  let seen = 0;
-  for (let x = line.left; x < line.right; x += stride) {
-    for (const side of [-distance, distance]) {
-      const y = Math.floor(middle + band.slope * x + side);
-      const value = image.pixels[y * image.width + x];
-      if (value === undefined) continue;
-      seen++;
-      if ((value ^ polarity) < limit) inked++;
+/** The pixels just above and below a line: 0 is clear paper, 1 solid ink. */
+export interface InkAround {
+  /** The clearer of the two sides. */
+  quiet: number;
+  busy: number;
+}
+
+export const inkAround = (
+  { image, polarity }: InkLayer,
+  body: Band,
+  { left, right }: Box,
+  tone: Tone,
+): InkAround => {
+  const stride = Math.ceil((right - left) / SAMPLES);
+  const side = (y: number) => {
+    let total = 0;
+    let count = 0;
+    for (let x = left; x < right; x += stride) {
+      count++;
+      const value =
+        image.pixels[Math.floor(y + body.slope * x) * image.width + x];
+      if (value !== undefined)
+        total += Math.abs(tone.paper - (value ^ polarity));
     }
-  }
-  return seen ? inked / seen : 0;
+    return total / count / contrastOf(tone);
+  };
+  const above = side(body.top - MARGIN_PX);
+  const below = side(body.bottom + MARGIN_PX - 0.01);
+  return { quiet: Math.min(above, below), busy: Math.max(above, below) };
 };

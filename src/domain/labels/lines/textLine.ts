@@ -1,43 +1,38 @@
-import { type Box, enclose, grow, widthOf } from '../box';
-import type { Polarity } from '../ink/inkLimits';
-import { weightedMedian } from '../measures';
-import { type Band, levelBottom, levelTop } from './band';
+import { type Box, enclose } from '../box';
+import type { InkLayer } from '../ink/inkLayer';
+import { type Band, bandHeight, levelBottom, levelTop } from './band';
+import { type Lettering, letteringOf } from './lettering';
 import type { Piece } from './piecesAlong';
 
 /** Something that may be a line of text. Its box is tight to the ink. */
-export interface TextLine extends Box {
+export interface TextLine extends Box, Lettering {
+  layer: InkLayer;
   pieces: Piece[];
   band: Band;
-  polarity: Polarity;
-  /** From ascender to descender. Less than the box's height when tilted. */
-  size: number;
-  /** Typical grey levels, with ink as the darker. */
-  ink: number;
-  paper: number;
+  /** The band widened to take in ascenders, descenders and marks. */
+  body: Band;
 }
 
+/** From ascender to descender. Less than its box's height when tilted. */
+export const sizeOf = (line: TextLine): number =>
+  Math.max(1, bandHeight(line.body));
+
 export const textLine = (
+  layer: InkLayer,
   pieces: Piece[],
   band: Band,
-  polarity: Polarity,
 ): TextLine => {
-  let top = band.top;
-  let bottom = band.bottom;
+  const body = { top: Infinity, bottom: -Infinity, slope: band.slope };
   for (const piece of pieces) {
-    top = Math.min(top, levelTop(piece, band.slope));
-    bottom = Math.max(bottom, levelBottom(piece, band.slope));
+    body.top = Math.min(body.top, levelTop(piece, band.slope));
+    body.bottom = Math.max(body.bottom, levelBottom(piece, band.slope));
   }
   return {
     ...enclose(pieces),
+    ...letteringOf(pieces),
+    layer,
     pieces,
     band,
-    polarity,
-    size: bottom - top,
-    ink: weightedMedian(pieces, (piece) => piece.blob.ink, widthOf),
-    paper: weightedMedian(pieces, (piece) => piece.blob.paper, widthOf),
+    body,
   };
 };
-
-/** The margin hides the letters' soft edges, which would hint at the word. */
-export const coverOf = (line: TextLine): Box =>
-  grow(line, 1 + 0.14 * line.size, 0.8 + 0.08 * line.size);

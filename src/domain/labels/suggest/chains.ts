@@ -3,7 +3,7 @@ import { ratio } from '../measures';
 import type { Steps } from '../steps';
 
 /** Neighbours on a line: gap and overlap in units of their heights. */
-const MAX_GAP = 0.9;
+const MAX_GAP = 0.7;
 const MIN_OVERLAP = 0.55;
 const MAX_HEIGHT_RATIO = 2.4;
 const GLYPHS_PER_STEP = 32;

@@ -8,3 +8,6 @@ export interface Aim {
   /** Pixels in one screen point, the unit of a finger's error. */
   pt: number;
 }
+
+/** A finger starts and stops within this of where it meant to. */
+export const END_ERROR_PT = 6;

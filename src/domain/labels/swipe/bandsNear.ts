@@ -1,7 +1,9 @@
 import { heightOf, widthOf } from '../box';
 import type { Blob } from '../ink/blobs';
+import type { InkLayer } from '../ink/inkLayer';
 import { type Band, bandThrough, levelBottom, levelTop } from '../lines/band';
-import { sum } from '../measures';
+import { isFrame } from '../lines/piecesAlong';
+import { ratio, sum } from '../measures';
 import type { Aim } from './aim';
 
 const MAX_SLOPE = 0.125;
@@ -11,7 +13,14 @@ const TILT_COST = 1.2;
 const MAX_BANDS = 3;
 const REACH_PT = 11;
 /** Rows belong to a peak while they have this share of its crossings. */
-const PEAK_SHARE = 0.4;
+const PEAK_SHARE = 0.3;
+
+/** Ink that runs out of the strip is more often art than text. */
+const TANGLED_WEIGHT = 0.4;
+/** Whole glyphs set the band once they span this much of the swipe. */
+const MIN_GLYPH_SHARE = 0.3;
+/** When glyphs and profile disagree this much on its height, try both. */
+const RIVAL_RATIO = 1.1;
 
 interface Crossing {
   x: number;
@@ -27,7 +36,8 @@ const crossingsUnder = (
   const middle = (aim.left + aim.right) / 2;
   const crossings: Crossing[] = [];
   for (const blob of blobs) {
-    const weight = (blob.paper - blob.ink) * (isLoose(blob) ? 1 : 0.4);
+    const weight =
+      (blob.paper - blob.ink) * (isLoose(blob) ? 1 : TANGLED_WEIGHT);
     for (const { y, left, right } of blob.runs) {
       if (right < aim.left || left > aim.right) continue;
       crossings.push({ x: (left + right) / 2 - middle, y, weight });
@@ -81,11 +91,11 @@ const takePeak = (profile: Float32Array, aim: Aim) => {
 };
 
 /** The few strips under a swipe where a line of text may lie. */
-export const bandsNear = (
-  blobs: readonly Blob[],
-  aim: Aim,
-  rows: number,
-): Band[] => {
+export const bandsNear = (layer: InkLayer, aim: Aim): Band[] => {
+  const rows = layer.image.height;
+  const blobs = layer.blobs.filter(
+    (blob) => blob.right > aim.left && blob.left < aim.right,
+  );
   const isLoose = (blob: Blob) => blob.top > 0 && blob.bottom < rows - 3;
   const crossings = crossingsUnder(blobs, aim, isLoose);
   const slope = sharpestSlope(crossings, aim, rows);
@@ -95,25 +105,30 @@ export const bandsNear = (
   );
   const drop = (slope * (aim.left + aim.right)) / 2;
   const bands: Band[] = [];
-  while (bands.length < MAX_BANDS) {
+  for (let count = 0; count < MAX_BANDS; count++) {
     const peak = takePeak(profile, aim);
     if (!peak) break;
     const middle = (peak.top + peak.bottom) / 2 - drop;
     const glyphs = blobs.filter(
       (blob) =>
-        blob.right > aim.left &&
-        blob.left < aim.right &&
         levelTop(blob, slope) < middle &&
         levelBottom(blob, slope) > middle &&
         heightOf(blob) > 0.4 * (peak.bottom - peak.top) &&
         heightOf(blob) < 3 * (peak.bottom - peak.top) &&
-        isLoose(blob),
+        isLoose(blob) &&
+        !isFrame(blob, layer),
     );
     const band =
-      sum(glyphs, widthOf) > 0.3 * (aim.right - aim.left)
+      sum(glyphs, widthOf) > MIN_GLYPH_SHARE * (aim.right - aim.left)
         ? bandThrough(glyphs, slope)
         : { top: peak.top - drop, bottom: peak.bottom - drop, slope };
     bands.push(band);
+    const peakHeight = peak.bottom - peak.top;
+    if (
+      peakHeight > 4 &&
+      ratio(band.bottom - band.top, peakHeight) > RIVAL_RATIO
+    )
+      bands.push({ top: peak.top - drop, bottom: peak.bottom - drop, slope });
     profile.fill(0, Math.max(0, peak.top - 2), peak.bottom + 2);
   }
   return bands;

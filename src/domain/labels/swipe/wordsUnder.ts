@@ -1,7 +1,13 @@
 import type { Band } from '../lines/band';
+import {
+  couldBeLetter,
+  letteringOf,
+  matches,
+  withEndLetters,
+} from '../lines/lettering';
 import type { Piece } from '../lines/piecesAlong';
 import { ramp } from '../measures';
-import type { Aim } from './aim';
+import { type Aim, END_ERROR_PT } from './aim';
 
 // Gaps, in band heights.
 const LETTER_GAP = 0.2;
@@ -11,6 +17,11 @@ const LABEL_GAP = 1.1;
 const WORD_PULL = 7;
 /** And to reach the end of a label, which fingers fall short of. */
 const LABEL_PULL_PT = 9;
+
+/** Held against an end that is farther off than a finger's usual error. */
+const STRAY_COST_PT = 8;
+/** Doubtful pieces count only this far inside the swipe's ends. */
+const SLACK_PT = 4;
 
 interface Span {
   left: number;
@@ -27,7 +38,10 @@ const bestEnd = (spans: Span[], target: number, height: number, pt: number) => {
     const gap = ((sorted[index + 1]?.left ?? Infinity) - x) / height;
     if (gap < 0) return;
     const cost =
-      Math.abs(x - target) -
+      Math.abs(x - target) +
+      STRAY_COST_PT *
+        pt *
+        ramp(Math.abs(x - target) / pt, END_ERROR_PT, 2 * END_ERROR_PT) -
       WORD_PULL * height * ramp(gap, LETTER_GAP, WORD_GAP) -
       LABEL_PULL_PT * pt * ramp(gap, WORD_GAP, LABEL_GAP);
     if (cost < best.cost) best = { x, cost };
@@ -41,9 +55,26 @@ const mirror = ({ left, right }: Span): Span => ({
 });
 
 /** The pieces of the whole words that a swipe ran over. */
-export const wordsUnder = (pieces: Piece[], band: Band, aim: Aim): Piece[] => {
+export const wordsUnder = (found: Piece[], band: Band, aim: Aim): Piece[] => {
   const height = band.bottom - band.top;
   const middle = (aim.left + aim.right) / 2;
+  const under = found.filter(
+    (piece) =>
+      piece.kind !== 'mark' && piece.right > aim.left && piece.left < aim.right,
+  );
+  if (!under.length) return [];
+  const whole = under.filter((piece) => piece.kind === 'glyph');
+  const lettering = letteringOf(whole.length ? whole : under);
+  const possible = found.filter((piece) =>
+    couldBeLetter(piece, lettering, band),
+  );
+  const slack = SLACK_PT * aim.pt;
+  const pieces = possible.filter(
+    (piece) =>
+      matches(piece, lettering, band) ||
+      (piece.right > Math.min(middle, aim.left + slack) &&
+        piece.left < Math.max(middle, aim.right - slack)),
+  );
   const right = bestEnd(
     pieces.filter((piece) => piece.right > middle),
     aim.right,
@@ -56,5 +87,8 @@ export const wordsUnder = (pieces: Piece[], band: Band, aim: Aim): Piece[] => {
     height,
     aim.pt,
   );
-  return pieces.filter((piece) => piece.left >= left && piece.right <= right);
+  const words = pieces.filter(
+    (piece) => piece.left >= left && piece.right <= right,
+  );
+  return words.length ? withEndLetters(words, possible, band) : [];
 };

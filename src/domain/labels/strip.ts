@@ -2,16 +2,18 @@ import {
   type Box,
   clip,
   heightOf,
+  shift,
   transpose,
   wholePixels,
   widthOf,
-} from '../box';
-import type { GreyImage } from '../greyImage';
+} from './box';
+import type { GreyImage } from './greyImage';
 
 /** A copy of part of an image, transposed if the text there runs down. */
 export interface Strip extends GreyImage {
   /** Where it came from, in the image as transposed. */
   source: Box;
+  down: boolean;
 }
 
 export const cutStrip = (
@@ -37,5 +39,10 @@ export const cutStrip = (
       pixels.set(image.pixels.subarray(from, from + width), y * width);
     }
   }
-  return { width, height, pixels, source };
+  return { width, height, pixels, source, down };
+};
+
+export const placeInImage = (strip: Strip, box: Box): Box => {
+  const moved = shift(box, strip.source.left, strip.source.top);
+  return strip.down ? transpose(moved) : moved;
 };

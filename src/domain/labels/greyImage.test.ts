@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { analysisSize, rgbaToGrey } from './greyImage';
+
+test('shrinks large images in proportion and leaves small ones', () => {
+  expect(analysisSize({ width: 3000, height: 2000 })).toEqual({
+    width: 1396,
+    height: 931,
+  });
+  expect(analysisSize({ width: 3000, height: 1 })).toEqual({
+    width: 3000,
+    height: 1,
+  });
+});
+
+test('shows transparency on white', () => {
+  const rgba = Uint8Array.of(
+    0,
+    0,
+    0,
+    0,
+    0,
+    0,
+    0,
+    128,
+    0,
+    0,
+    0,
+    255,
+    255,
+    0,
+    0,
+    255,
+  );
+  const { pixels } = rgbaToGrey(rgba, { width: 4, height: 1 });
+  expect([...pixels]).toEqual([255, 127, 0, 76]);
+});
