@@ -1,0 +1,15 @@
+import { HEAD_BYTES } from '@/domain/import/fileKind';
+
+/** A handle on the bytes; nothing is read until it is asked for. */
+export const blobAt = async (url: string): Promise<Blob> =>
+  (await fetch(url)).blob();
+
+export const peekFile = async (
+  url: string,
+): Promise<{ head: Uint8Array; size: number }> => {
+  const blob = await blobAt(url);
+  const head = new Uint8Array(await blob.slice(0, HEAD_BYTES).arrayBuffer());
+  return { head, size: blob.size };
+};
+
+export const discardFile = (url: string): void => URL.revokeObjectURL(url);

@@ -1,0 +1,100 @@
+import {
+  MAX_IMAGE_BYTES,
+  MAX_IMAGE_EDGE,
+  THUMBNAIL_EDGE,
+} from '@/domain/import/limits';
+import { planPixels, UNFRAMED } from '@/domain/import/pixelPlan';
+import type { StoredPicture } from '@/domain/library/newRecords';
+import type { Framing, Rotation } from '@/domain/library/records';
+import type { Rect, Size } from '@/domain/masks/rect';
+import type { Library } from '@/services/library/library';
+import { type OpenImage, openImage, withImage } from './openImage';
+import { discardFile } from './scratchFiles';
+import type { SourceFile } from './sourceFile';
+
+type MediaFile = Size & { path: string };
+
+const SHRINK_STEP = 0.8;
+
+const writeCopy = async (
+  library: Library,
+  image: OpenImage,
+  framing: Framing,
+  longEdge: number,
+): Promise<MediaFile> => {
+  const { bitmap, format, maxPngBytes = MAX_IMAGE_BYTES } = image;
+  const plan = planPixels(bitmap, framing, longEdge);
+  const { url, bytes } = await bitmap.encode(plan, format);
+  const canBecomeJpeg = format === 'png' && bitmap.isOpaque;
+  if (bytes > (canBecomeJpeg ? maxPngBytes : MAX_IMAGE_BYTES)) {
+    discardFile(url);
+    const smaller =
+      SHRINK_STEP * Math.max(plan.result.width, plan.result.height);
+    return canBecomeJpeg
+      ? writeCopy(library, { bitmap, format: 'jpg' }, framing, longEdge)
+      : writeCopy(library, image, framing, smaller);
+  }
+  const path = library.newMediaPath(format);
+  try {
+    await library.files.copyIn(path, url);
+  } catch (error) {
+    await library.files.remove(path);
+    throw error;
+  } finally {
+    discardFile(url);
+  }
+  return { path, ...plan.result };
+};
+
+/** Writes the picture and its thumbnail, or neither. */
+export const storeOpenImage = async (
+  library: Library,
+  image: OpenImage,
+  framing = UNFRAMED,
+): Promise<StoredPicture> => {
+  const { bitmap } = image;
+  const { path, ...size } = await writeCopy(
+    library,
+    image,
+    framing,
+    MAX_IMAGE_EDGE,
+  );
+  try {
+    const format = bitmap.isOpaque ? 'jpg' : 'png';
+    const thumbnail = await writeCopy(
+      library,
+      { bitmap, format },
+      framing,
+      THUMBNAIL_EDGE,
+    );
+    return { localUri: path, thumbnailUri: thumbnail.path, ...size };
+  } catch (error) {
+    await library.files.remove(path);
+    throw error;
+  }
+};
+
+/**
+ * Stores an upright copy without metadata, within the size limits, and its
+ * thumbnail. `region` is cut out first, then turned. The source is left alone.
+ */
+export const storePicture = (
+  library: Library,
+  source: SourceFile,
+  { region, rotation = 0 }: { region?: Rect; rotation?: Rotation } = {},
+): Promise<StoredPicture> =>
+  withImage(openImage(source), (image) =>
+    storeOpenImage(library, image, { crop: region ?? null, rotation }),
+  );
+
+/** One new media file: a stored picture framed, and at most `longEdge` long. */
+export const redrawPicture = async (
+  library: Library,
+  picture: Framing & { path: string },
+  longEdge: number,
+): Promise<MediaFile> => {
+  const url = await library.files.url(picture.path);
+  return withImage(openImage({ url, name: picture.path }), (image) =>
+    writeCopy(library, image, picture, longEdge),
+  );
+};
