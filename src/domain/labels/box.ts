@@ -15,7 +15,7 @@ export const middleX = (box: Box): number => (box.left + box.right) / 2;
 export const middleY = (box: Box): number => (box.top + box.bottom) / 2;
 
 /** Negative when the boxes are apart: then it is the gap between them. */
-export const overlapX = (a: Box, b: Box): number =>
+const overlapX = (a: Box, b: Box): number =>
   Math.min(a.right, b.right) - Math.max(a.left, b.left);
 
 export const overlapY = (a: Box, b: Box): number =>

@@ -66,6 +66,15 @@ test.each([
   expect(fits(mask, label), JSON.stringify({ mask, label })).toBe(true);
 });
 
+test.each([1, 2, 4, 8])('fits at %d× zoom', async (zoom) => {
+  const label = await inkRect(LABEL);
+  const stroke = {
+    ...swipeAlong(label, 0, 0, 0),
+    ptPerImageWidth: zoom * PT_PER_IMAGE_WIDTH,
+  };
+  expect(fits(fitSwipe(await greyPicture(LABEL), stroke), label)).toBe(true);
+});
+
 test('fits however sloppy the swipe, in either direction', async () => {
   const [image, label] = [await greyPicture(LABEL), await inkRect(LABEL)];
   const error = (most) => fc.double({ min: -most, max: most, noNaN: true });

@@ -1,4 +1,5 @@
 import { type Box, stretchOver, widthOf } from '../box';
+import type { Steps } from '../steps';
 
 /** Grey levels of the strongest pixel and its background. Ink is the lower. */
 export interface Tone {
@@ -17,6 +18,7 @@ export interface Run extends Tone {
 
 /** Ink pixels that touch one another: a letter, a word or a piece of art. */
 export interface Blob extends Box, Tone {
+  /** In reading order. */
   runs: Run[];
   area: number;
   outline: number;
@@ -69,8 +71,7 @@ const rootOf = (blob: Growing): Growing => {
 };
 
 const merge = (a: Growing, b: Growing): Growing => {
-  if (a.runs.length < b.runs.length) return merge(b, a);
-  for (const run of b.runs) a.runs.push(run);
+  if (a.area < b.area) return merge(b, a);
   stretchOver(a, b);
   a.area += b.area;
   a.outline += b.outline;
@@ -82,6 +83,7 @@ const merge = (a: Growing, b: Growing): Growing => {
 /** Joins runs into blobs. Give it the runs in reading order. */
 export class BlobBuilder {
   private readonly started: Growing[] = [];
+  private readonly rows: OwnedRun[][] = [];
   private above: OwnedRun[] = [];
   private current: OwnedRun[] = [];
   private firstAbove = 0;
@@ -89,6 +91,7 @@ export class BlobBuilder {
   startRow(): void {
     this.above = this.current;
     this.current = [];
+    this.rows.push(this.current);
     this.firstAbove = 0;
   }
 
@@ -124,7 +127,6 @@ export class BlobBuilder {
     }
     const run = { y, left, right, ink, paper, owner };
     this.current.push(run);
-    owner.runs.push(run);
     owner.bottom = y + 1;
     if (left < owner.left) owner.left = left;
     if (right > owner.right) owner.right = right;
@@ -133,7 +135,11 @@ export class BlobBuilder {
     if (ink < owner.ink) keepStronger(owner, run);
   }
 
-  blobs(): Blob[] {
+  *blobs(): Steps<Blob[]> {
+    for (const row of this.rows) {
+      for (const run of row) rootOf(run.owner).runs.push(run);
+      if (row.length) yield;
+    }
     return this.started.filter((blob) => !blob.mergedInto);
   }
 }

@@ -10,30 +10,37 @@ export interface Cells {
   lightest: GreyImage;
 }
 
-const ROWS_PER_STEP = 32;
+const ROWS_PER_STEP = 8;
 
 export function* summariseCells(image: GreyImage): Steps<Cells> {
-  const { pixels } = image;
-  const width = Math.floor(image.width / CELL);
+  const { pixels, width: stride } = image;
+  const words = new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
+  const width = Math.floor(stride / CELL);
   const height = Math.floor(image.height / CELL);
-  const darkest = new Uint8Array(width * height).fill(255);
+  const darkest = new Uint8Array(width * height);
   const lightest = new Uint8Array(width * height);
-  for (let y = 0; y < height * CELL; y++) {
-    const first = Math.floor(y / CELL) * width;
-    let at = y * image.width;
-    for (let cell = first; cell < first + width; cell++) {
-      // Unrolled: without a JIT this is the hottest loop of all.
-      const a = pixels[at++] as number;
-      const b = pixels[at++] as number;
-      const c = pixels[at++] as number;
-      const d = pixels[at++] as number;
-      const isFlat = a === b && b === c && c === d;
-      const low = isFlat ? a : Math.min(a, b, c, d);
-      const high = isFlat ? a : Math.max(a, b, c, d);
-      if (low < (darkest[cell] as number)) darkest[cell] = low;
-      if (high > (lightest[cell] as number)) lightest[cell] = high;
+  for (let row = 0, cell = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, cell++) {
+      let low = 255;
+      let high = 0;
+      let above: number | undefined;
+      let at = CELL * (row * stride + column);
+      // A cell's row is one 32-bit word, and on plain paper all four are equal.
+      for (const end = at + CELL * stride; at < end; at += stride) {
+        const word = words.getInt32(at);
+        if (word === above) continue;
+        above = word;
+        const a = word & 255;
+        const b = (word >> 8) & 255;
+        const c = (word >> 16) & 255;
+        const d = word >>> 24;
+        low = Math.min(low, a, b, c, d);
+        high = Math.max(high, a, b, c, d);
+      }
+      darkest[cell] = low;
+      lightest[cell] = high;
     }
-    if (y % ROWS_PER_STEP === 0) yield;
+    if (row % ROWS_PER_STEP === 0) yield;
   }
   return {
     darkest: { width, height, pixels: darkest },

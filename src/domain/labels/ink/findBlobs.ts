@@ -62,5 +62,5 @@ export function* findBlobs(
     }
     yield;
   }
-  return builder.blobs();
+  return yield* builder.blobs();
 }

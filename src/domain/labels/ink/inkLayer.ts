@@ -2,7 +2,7 @@ import { BoxGrid } from '../boxGrid';
 import type { GreyImage } from '../greyImage';
 import type { Steps } from '../steps';
 import type { Blob } from './blobs';
-import type { Cells } from './cells';
+import { CELL, type Cells } from './cells';
 import { findBlobs } from './findBlobs';
 import type { Polarity } from './inkLimits';
 
@@ -13,6 +13,10 @@ export interface InkLayer {
   blobs: Blob[];
   grid: BoxGrid<Blob>;
 }
+
+/** Such a blob may go on above or below, out of sight. */
+export const touchesEdge = (blob: Blob, layer: InkLayer): boolean =>
+  blob.top === 0 || blob.bottom > layer.image.height - CELL;
 
 const BLOBS_PER_STEP = 256;
 /** Anything smaller is noise. */

@@ -1,7 +1,7 @@
 import type { GreyImage } from '../greyImage';
 import type { Steps } from '../steps';
 
-const ROWS_PER_STEP = 64;
+const ROWS_PER_STEP = 32;
 
 /**
  * A running maximum along each row, written out as a column, so that doing it
@@ -17,19 +17,23 @@ function* sweep(
     const start = y * width;
     const end = start + width;
     let best = -1;
-    let bestAt = start;
-    let next = start;
+    let last = Math.min(end, start + radius) - 1;
+    let bestAt = start - radius - 1;
     for (let at = start, to = y; at < end; at++, to += height) {
+      if (last < end - 1) last++;
+      const entering = (pixels[last] as number) ^ flip;
       if (bestAt < at - radius) {
         best = -1;
-        next = at - radius;
-      }
-      for (; next <= at + radius && next < end; next++) {
-        const value = (pixels[next] as number) ^ flip;
-        if (value >= best) {
+        for (let next = Math.max(start, at - radius); next < last; next++) {
+          const value = (pixels[next] as number) ^ flip;
+          if (value < best) continue;
           best = value;
           bestAt = next;
         }
+      }
+      if (entering >= best) {
+        best = entering;
+        bestAt = last;
       }
       swept[to] = best ^ flip;
     }

@@ -21,16 +21,22 @@ interface Column {
   below: number;
 }
 
-/** A drawing may have tens of thousands of runs, hence the plain loop. */
-const runsIn = ({ runs }: Blob, { left, top, right, bottom }: Box) => {
-  const inside: Run[] = [];
-  for (let index = 0; index < runs.length; index++) {
-    const run = runs[index] as Run;
-    if (run.y < top - 1 || run.y >= bottom) continue;
-    if (run.right > left && run.left < right) inside.push(run);
+/** A drawing may have tens of thousands of runs, hence the binary search. */
+const firstRunFrom = (runs: readonly Run[], y: number) => {
+  let low = 0;
+  let high = runs.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((runs[middle] as Run).y < y) low = middle + 1;
+    else high = middle;
   }
-  return inside;
+  return low;
 };
+
+const runsIn = ({ runs }: Blob, { left, top, right, bottom }: Box) =>
+  runs
+    .slice(firstRunFrom(runs, top - 1), firstRunFrom(runs, bottom))
+    .filter((run) => run.right > left && run.left < right);
 
 const measureColumns = (runs: readonly Run[], band: Band, zone: Box) => {
   const height = bandHeight(band);

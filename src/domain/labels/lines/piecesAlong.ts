@@ -8,8 +8,7 @@ import {
   widthOf,
 } from '../box';
 import { type Blob, contrastOf, penOf } from '../ink/blobs';
-import { CELL } from '../ink/cells';
-import type { InkLayer } from '../ink/inkLayer';
+import { type InkLayer, touchesEdge } from '../ink/inkLayer';
 import { type Band, bandHeight, boxAlong, fillOf, reachOf } from './band';
 import { letterColumns } from './letterColumns';
 
@@ -104,9 +103,8 @@ const piecesOf = (
   const reach = reachOf(blob, band);
   const fill = fillOf(blob, band);
   if (fill < GLYPH_FILL) return isMark(blob, band) ? [piece(blob, 'mark')] : [];
-  const leavesImage = blob.top === 0 || blob.bottom > layer.image.height - CELL;
   const tangled =
-    reach > (leavesImage ? GLYPH_REACH / 2 : GLYPH_REACH) ||
+    reach > (touchesEdge(blob, layer) ? GLYPH_REACH / 2 : GLYPH_REACH) ||
     heightOf(blob) >
       TALLEST_GLYPH * height + Math.abs(band.slope) * widthOf(blob);
   if (tangled) {

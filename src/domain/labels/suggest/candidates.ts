@@ -22,6 +22,8 @@ export interface Candidate extends Box {
 export const SURE_SCORE = 3;
 /** A poor phrase may still be a short word within a good line. */
 const MIN_PHRASE_SCORE = -4;
+/** Part of a line is suggested only if what it was joined to spoils it. */
+const PART_HANDICAP = 2.5;
 
 export function* candidatesAmong(
   glyphs: Blob[],
@@ -44,9 +46,11 @@ export function* candidatesAmong(
     for (const piece of phrase.pieces) used.add(piece.source);
   }
   const candidates: Candidate[] = [];
-  for (const line of yield* joinPhrases([...scores.keys()])) {
+  const whole = new Set(yield* joinPhrases([...scores.keys()]));
+  for (const line of new Set([...whole, ...scores.keys()])) {
     const { left, top, right, bottom } = place(line);
-    const score = scores.get(line) ?? textScore(traitsOf(line));
+    const own = scores.get(line) ?? textScore(traitsOf(line));
+    const score = whole.has(line) ? own : own - PART_HANDICAP;
     candidates.push({ left, top, right, bottom, line, score, place });
     yield;
   }

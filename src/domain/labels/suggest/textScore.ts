@@ -11,6 +11,8 @@ type Sign = readonly [
 
 const SIGNS_OF_TEXT: readonly Sign[] = [
   ['length', 0.8, 3, 3],
+  // Small thin print falls apart into plain strokes, but art is never this long.
+  ['length', 6, 16, 2],
   ['letters', 1, 4, 1.3],
   ['crossings', 1, 1.5, 1.1],
 ];

@@ -1,7 +1,14 @@
 import { heightOf, widthOf } from '../box';
 import type { Blob } from '../ink/blobs';
-import type { InkLayer } from '../ink/inkLayer';
-import { type Band, bandThrough, levelBottom, levelTop } from '../lines/band';
+import { type InkLayer, touchesEdge } from '../ink/inkLayer';
+import {
+  type Band,
+  bandHeight,
+  bandThrough,
+  levelBottom,
+  levelTop,
+  MIN_BAND_PX,
+} from '../lines/band';
 import { isFrame } from '../lines/piecesAlong';
 import { ratio, sum } from '../measures';
 import type { Aim } from './aim';
@@ -90,13 +97,24 @@ const takePeak = (profile: Float32Array, aim: Aim) => {
   return { top, bottom };
 };
 
+const sitsOn = (blob: Blob, band: Band) => {
+  const middle = (band.top + band.bottom) / 2;
+  const height = heightOf(blob) / bandHeight(band);
+  return (
+    levelTop(blob, band.slope) < middle &&
+    levelBottom(blob, band.slope) > middle &&
+    height > 0.4 &&
+    height < 3
+  );
+};
+
 /** The few strips under a swipe where a line of text may lie. */
 export const bandsNear = (layer: InkLayer, aim: Aim): Band[] => {
   const rows = layer.image.height;
   const blobs = layer.blobs.filter(
     (blob) => blob.right > aim.left && blob.left < aim.right,
   );
-  const isLoose = (blob: Blob) => blob.top > 0 && blob.bottom < rows - 3;
+  const isLoose = (blob: Blob) => !touchesEdge(blob, layer);
   const crossings = crossingsUnder(blobs, aim, isLoose);
   const slope = sharpestSlope(crossings, aim, rows);
   const raw = rowProfile(crossings, slope, rows);
@@ -108,27 +126,17 @@ export const bandsNear = (layer: InkLayer, aim: Aim): Band[] => {
   for (let count = 0; count < MAX_BANDS; count++) {
     const peak = takePeak(profile, aim);
     if (!peak) break;
-    const middle = (peak.top + peak.bottom) / 2 - drop;
+    const rough = { top: peak.top - drop, bottom: peak.bottom - drop, slope };
     const glyphs = blobs.filter(
-      (blob) =>
-        levelTop(blob, slope) < middle &&
-        levelBottom(blob, slope) > middle &&
-        heightOf(blob) > 0.4 * (peak.bottom - peak.top) &&
-        heightOf(blob) < 3 * (peak.bottom - peak.top) &&
-        isLoose(blob) &&
-        !isFrame(blob, layer),
+      (blob) => isLoose(blob) && sitsOn(blob, rough) && !isFrame(blob, layer),
     );
     const band =
       sum(glyphs, widthOf) > MIN_GLYPH_SHARE * (aim.right - aim.left)
         ? bandThrough(glyphs, slope)
-        : { top: peak.top - drop, bottom: peak.bottom - drop, slope };
+        : rough;
     bands.push(band);
-    const peakHeight = peak.bottom - peak.top;
-    if (
-      peakHeight > 4 &&
-      ratio(band.bottom - band.top, peakHeight) > RIVAL_RATIO
-    )
-      bands.push({ top: peak.top - drop, bottom: peak.bottom - drop, slope });
+    const differ = ratio(bandHeight(band), bandHeight(rough)) > RIVAL_RATIO;
+    if (differ && bandHeight(rough) > MIN_BAND_PX) bands.push(rough);
     profile.fill(0, Math.max(0, peak.top - 2), peak.bottom + 2);
   }
   return bands;

@@ -14,14 +14,18 @@ import { meritOf } from './merit';
 import { wordsUnder } from './wordsUnder';
 
 const MIN_MERIT = 0.03;
-/** Dark text this good spares the search for light text. */
-const CONVINCING_MERIT = 0.55;
+/** A line this good ends the search. */
+export const CONVINCING_MERIT = 0.55;
 const OVERHANG_PT = 2;
 
-export const lineUnder = (image: GreyImage, aim: Aim): TextLine | null => {
+interface Found {
+  line: TextLine;
+  merit: number;
+}
+
+export const lineUnder = (image: GreyImage, aim: Aim): Found | null => {
   const cells = finish(summariseCells(image));
-  let best: TextLine | null = null;
-  let bestMerit = MIN_MERIT;
+  let best: Found | null = null;
   for (const polarity of POLARITIES) {
     const layer = finish(inkLayer(image, cells, polarity));
     for (const band of bandsNear(layer, aim)) {
@@ -33,8 +37,8 @@ export const lineUnder = (image: GreyImage, aim: Aim): TextLine | null => {
       if (!words.length) continue;
       const line = textLine(layer, words, band);
       const merit = meritOf(line, aim);
-      if (merit > bestMerit) [best, bestMerit] = [line, merit];
-      if (bestMerit > CONVINCING_MERIT) return best;
+      if (merit > (best?.merit ?? MIN_MERIT)) best = { line, merit };
+      if (merit > CONVINCING_MERIT) return best;
     }
   }
   return best;
