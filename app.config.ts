@@ -29,7 +29,8 @@ const androidWidget = (name: string, label: string, cells: number): object => ({
 const config: ExpoConfig = {
   name: 'Coverslip',
   slug: 'coverslip',
-  scheme: ['coverslip', ...signInSchemes],
+  // One string: the share extension crashes on a list.
+  scheme: 'coverslip',
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
@@ -37,6 +38,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    scheme: signInSchemes,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     // Set here because the tracking plugin also asks for Android's ad id.
@@ -44,6 +46,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    scheme: signInSchemes,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -94,6 +97,22 @@ const config: ExpoConfig = {
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: GOLD },
+    ],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          extensionBundleIdentifier: `${APP_ID}.share`,
+          appGroupId: `group.${APP_ID}`,
+          activationRule: { supportsImageWithMaxCount: 100 },
+        },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ['image/*'],
+          multipleShareMimeTypes: ['image/*'],
+        },
+      },
     ],
     'expo-iap',
     [

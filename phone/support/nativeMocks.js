@@ -90,3 +90,12 @@ const { UIManager } = require('react-native');
 const viewConfig = UIManager.getViewManagerConfig;
 UIManager.getViewManagerConfig = (name) =>
   name === 'RNSScreen' ? {} : viewConfig(name);
+
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({
+  __esModule: true,
+  default: require('./fakeSharing').nativeSharing,
+}));
+jest.mock('@dariyd/react-native-pdf-page-image', () => ({
+  PdfPageImage: { open: jest.fn(), generate: jest.fn(), close: jest.fn() },
+}));
+jest.mock('react-native-pdf', () => 'Pdf');

@@ -11,6 +11,7 @@ import { openLibrary } from '@/services/library/library';
 import { openDeviceFiles } from '@/services/media/deviceFiles';
 import { openDeviceNetwork } from '@/services/network/deviceNetwork';
 import { deviceReminder } from '@/services/reminder/deviceReminder';
+import { openDeviceShares } from '@/services/share/deviceShares';
 import { syncOpener } from '@/services/sync/deviceSync';
 import { isSyncSetUp } from '@/services/sync/syncSettings';
 import { systemTracking } from '@/services/tracking/systemTracking';
@@ -39,6 +40,7 @@ export const createServices = async (): Promise<Services> => {
     reminder: deviceReminder,
     widgets: deviceWidgets,
     ankiPackages: openAnkiPackages(library),
+    shares: openDeviceShares(),
     billing: openDeviceBilling(),
     network: openDeviceNetwork(),
     library,

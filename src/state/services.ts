@@ -8,11 +8,13 @@ import type { Billing } from '@/services/billing/billing';
 import type { Library } from '@/services/library/library';
 import type { Network } from '@/services/network/network';
 import type { Reminder } from '@/services/reminder/reminder';
+import type { ShareInbox } from '@/services/share/shareInbox';
 import type { SyncEngine } from '@/services/sync/syncEngine';
 import type { SystemTracking } from '@/services/tracking/tracking';
 import type { Widgets } from '@/services/widgets/widgets';
 
 export interface Services {
+  shares: ShareInbox;
   ankiPackages: AnkiPackages;
   library: Library;
   /** Loads the engine on first use. Null in a build without a container. */

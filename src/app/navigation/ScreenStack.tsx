@@ -29,6 +29,13 @@ export const ScreenStack = (): ReactElement => (
   >
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen
+        name="Import"
+        // On first use, which keeps the native PDF modules out of start-up.
+        getComponent={() =>
+          require('@/features/import/screens/ImportScreen').ImportScreen
+        }
+      />
       <Stack.Screen name="ApkgImport" component={ApkgImportScreen} />
       <Stack.Screen name="DeckDetail" component={DeckDetailScreen} />
       <Stack.Screen

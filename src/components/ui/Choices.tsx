@@ -26,7 +26,7 @@ export const Choices = <Value,>({
       const isChosen = option.value === value;
       return (
         <Tappable
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           aria-checked={isChosen}
           style={[styles.choice, isChosen && styles.chosen]}

@@ -13,3 +13,9 @@ export const MAX_PDF_PAGES = 2000;
 
 /** Pixels for each point of a PDF page. */
 export const PDF_SCALE = 2;
+
+/** Why so many images are refused; null if they are not. */
+export const tooManyImages = (count: number): string | null =>
+  count > MAX_IMAGES_AT_ONCE
+    ? `That is ${count} images. Import up to ${MAX_IMAGES_AT_ONCE} at a time.`
+    : null;

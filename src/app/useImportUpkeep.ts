@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { frontRoute, useFrontRoute } from '@/navigation/frontRoute';
+import { rootNavigation } from '@/navigation/rootNavigation';
+import { pdfReader } from '@/services/pdf/pdfReader';
+import type { ShareInbox } from '@/services/share/shareInbox';
+import { showProblem, showToast } from '@/state/prompts';
+import { useServices } from '@/state/services';
+
+// On every other screen the student is in the middle of something.
+const RESTING_ROUTES = ['Home', 'Decks', 'Settings', 'DeckDetail'];
+
+const isResting = (route: string | undefined): boolean =>
+  RESTING_ROUTES.includes(route ?? '');
+
+const openWaiting = (shares: ShareInbox): void => {
+  if (shares.hasWaiting())
+    rootNavigation.navigate('Import', { source: 'share' });
+};
+
+/** Opens each share once the student is free, and keeps PDFs working offline. */
+export const useImportUpkeep = (): void => {
+  const { shares } = useServices();
+  const route = useFrontRoute();
+
+  useEffect(() => pdfReader?.keepAtHand(), []);
+
+  useEffect(() => {
+    if (isResting(route)) openWaiting(shares);
+  }, [route, shares]);
+
+  useEffect(
+    () =>
+      shares.watch(() => {
+        const front = frontRoute();
+        if (isResting(front)) openWaiting(shares);
+        else if (front)
+          showToast(
+            'The shared images will open when you finish here.',
+            'warning',
+          );
+      }, showProblem),
+    [shares],
+  );
+};

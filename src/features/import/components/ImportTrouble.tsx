@@ -1,0 +1,37 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { Notice } from '@/components/ui/Notice';
+import { PillButton } from '@/components/ui/PillButton';
+import type { ImportOutcome } from '@/services/import/importPictures';
+import { countOf } from '@/utils/countOf';
+import { describeProblem } from '@/utils/problems';
+
+interface Props {
+  outcome: ImportOutcome;
+  onRetry: () => void;
+}
+
+/** Names what was left out, and why the import stopped if it did. */
+export const ImportTrouble = ({ outcome, onRetry }: Props): ReactElement => {
+  const { imageIds, skipped, remaining, error } = outcome;
+  const total = imageIds.length + skipped.length + remaining.length;
+  return (
+    <Notice
+      icon={TriangleAlert}
+      title={
+        imageIds.length === 0
+          ? 'Nothing was imported'
+          : `${imageIds.length} of ${countOf(total, 'image')} imported`
+      }
+      message={error ? describeProblem(error) : undefined}
+    >
+      {error ? (
+        <PillButton label="Try again" tone="outlined" onPress={onRetry} />
+      ) : null}
+      {skipped.length > 0 ? (
+        <Banner tone="danger" message={skipped.join('\n')} />
+      ) : null}
+    </Notice>
+  );
+};

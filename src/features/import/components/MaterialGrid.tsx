@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { PillButton } from '@/components/ui/PillButton';
+import { Row } from '@/components/ui/Row';
+import type { Material } from '@/services/import/material';
+import { space } from '@/tokens/scales';
+import { countOf } from '@/utils/countOf';
+import type { TickedPages } from '../hooks/useTickedPages';
+import { FileTile, PageTile, TILES_IN_ROW } from './Tiles';
+
+interface Props {
+  material: Material;
+  ticked: TickedPages;
+  /** Scrolls with the tiles, above them. */
+  children: ReactNode;
+}
+
+/** Only the tiles near the screen exist, so only they are drawn. */
+export const MaterialGrid = ({
+  material,
+  ticked,
+  children,
+}: Props): ReactElement => {
+  const count = material.pictures.length;
+  const tileAt = ({ index }: { index: number }): ReactElement | null => {
+    if (material.is === 'images') {
+      const file = material.files[index];
+      return file ? <FileTile {...file} /> : null;
+    }
+    const page = index + 1;
+    return (
+      <PageTile
+        pdf={material.pdf}
+        page={page}
+        isTicked={ticked.pages.has(page)}
+        onToggle={ticked.toggle}
+      />
+    );
+  };
+  const header = (
+    <View style={styles.header}>
+      {children}
+      <Row spread>
+        <AppText kind="caption" color="textSoft" aria-live="polite">
+          {material.is === 'pdf'
+            ? `${ticked.pages.size} of ${countOf(count, 'page')} ticked`
+            : countOf(count, 'image')}
+        </AppText>
+        {material.is === 'pdf' ? (
+          <PillButton
+            label={ticked.areAllTicked ? 'Select none' : 'Select all'}
+            tone="link"
+            size="small"
+            onPress={ticked.toggleAll}
+          />
+        ) : null}
+      </Row>
+    </View>
+  );
+  return (
+    <FlatList
+      tabIndex={0}
+      data={material.pictures}
+      extraData={ticked.pages}
+      renderItem={tileAt}
+      numColumns={TILES_IN_ROW}
+      initialNumToRender={4}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, paddingBottom: space.xs },
+});

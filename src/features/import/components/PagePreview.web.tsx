@@ -1,0 +1,1 @@
+export { Preview as PagePreview } from './Preview';

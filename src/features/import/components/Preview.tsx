@@ -1,0 +1,26 @@
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Glyph } from '@/components/ui/Glyph';
+
+export const NoPreview = (): ReactElement => (
+  <Glyph icon={ImageOff} color="textSoft" />
+);
+
+/** Fills its tile with an image that is not in the library yet. */
+export const Preview = ({ url }: { url: string }): ReactElement => {
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  if (isUnreadable) return <NoPreview />;
+  return (
+    <Image
+      source={{ uri: url }}
+      accessibilityLabel=""
+      contentFit="contain"
+      cachePolicy="none"
+      draggable={false}
+      style={StyleSheet.absoluteFill}
+      onError={() => setIsUnreadable(true)}
+    />
+  );
+};

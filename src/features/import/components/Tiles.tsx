@@ -1,0 +1,100 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo, type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Glyph } from '@/components/ui/Glyph';
+import { Tappable } from '@/components/ui/Tappable';
+import type { SourceFile } from '@/services/images/sourceFile';
+import type { PdfDocument } from '@/services/pdf/pdfDocument';
+import { colors } from '@/tokens/colors';
+import { radius, space } from '@/tokens/scales';
+import { PagePreview } from './PagePreview';
+import { NoPreview, Preview } from './Preview';
+
+export const TILES_IN_ROW = 3;
+
+export const FileTile = ({ url, name }: SourceFile): ReactElement => (
+  <View style={styles.tile}>
+    <View aria-hidden style={styles.frame}>
+      <Preview url={url} />
+    </View>
+    <AppText kind="small" color="textSoft" centered numberOfLines={1}>
+      {name}
+    </AppText>
+  </View>
+);
+
+interface Props {
+  pdf: PdfDocument;
+  page: number;
+  isTicked: boolean;
+  onToggle: (page: number) => void;
+}
+
+export const PageTile = memo(
+  ({ pdf, page, isTicked, onToggle }: Props): ReactElement => {
+    // Undefined while it is being drawn, and null if it cannot be.
+    const [url, setUrl] = useState<string | null>();
+    useEffect(() => {
+      const shown = new AbortController();
+      pdf.previewUrl(page, shown.signal).then(
+        (found) => found && setUrl(found),
+        () => setUrl(null),
+      );
+      return () => shown.abort();
+    }, [pdf, page]);
+
+    return (
+      <Tappable
+        role="checkbox"
+        aria-checked={isTicked}
+        aria-label={`Page ${page}`}
+        style={styles.tile}
+        onPress={() => onToggle(page)}
+      >
+        <View
+          aria-hidden
+          style={[styles.frame, isTicked && styles.tickedFrame]}
+        >
+          {url ? <PagePreview url={url} page={page} /> : null}
+          {url === null ? <NoPreview /> : null}
+          <View style={[styles.tick, isTicked && styles.ticked]}>
+            {isTicked ? <Glyph icon={Check} color="onGold" size={16} /> : null}
+          </View>
+        </View>
+        <AppText kind="small" color={isTicked ? 'gold' : 'textSoft'} centered>
+          Page {page}
+        </AppText>
+      </Tappable>
+    );
+  },
+);
+
+const centred = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const styles = StyleSheet.create({
+  tile: { width: `${100 / TILES_IN_ROW}%`, padding: space.xs, gap: space.xs },
+  frame: {
+    ...centred,
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: colors.quiet,
+    backgroundColor: colors.quiet,
+  },
+  tickedFrame: { borderColor: colors.gold },
+  tick: {
+    ...centred,
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    width: space.xxl,
+    height: space.xxl,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.frost,
+  },
+  ticked: { borderColor: colors.onGold, backgroundColor: colors.gold },
+});

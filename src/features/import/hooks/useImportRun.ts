@@ -1,0 +1,64 @@
+import { useEffect, useRef, useState } from 'react';
+import {
+  type Destination,
+  type ImportOutcome,
+  type Incoming,
+  importPictures,
+} from '@/services/import/importPictures';
+import { useServices } from '@/state/services';
+import { feel } from '@/utils/haptics';
+
+type RunState =
+  | { is: 'idle' }
+  | { is: 'importing'; done: number; total: number }
+  | { is: 'troubled'; destination: Destination; outcome: ImportOutcome };
+
+interface ImportRun {
+  state: RunState;
+  /** With `earlier`, it carries on from an import that was cut short. */
+  start(
+    destination: Destination,
+    pictures: Incoming[],
+    earlier?: ImportOutcome,
+  ): Promise<void>;
+  cancel(): void;
+}
+
+/** Leaving the screen cancels it too. Either way, what is done stays. */
+export const useImportRun = (
+  onImported: (deckId: string, imageIds: string[]) => void,
+): ImportRun => {
+  const { library } = useServices();
+  const [state, setState] = useState<RunState>({ is: 'idle' });
+  const running = useRef<AbortController>(null);
+
+  useEffect(
+    () => () => {
+      running.current?.abort();
+      running.current = null;
+    },
+    [],
+  );
+
+  const start: ImportRun['start'] = async (destination, pictures, earlier) => {
+    if (running.current) return;
+    running.current = new AbortController();
+    const outcome = await importPictures(library, destination, pictures, {
+      signal: running.current.signal,
+      onProgress: (done) =>
+        setState({ is: 'importing', done, total: pictures.length }),
+    });
+    if (!running.current) return;
+    running.current = null;
+    outcome.imageIds.unshift(...(earlier?.imageIds ?? []));
+    outcome.skipped.unshift(...(earlier?.skipped ?? []));
+    if (outcome.error || outcome.skipped.length > 0) {
+      feel('error');
+      return setState({ is: 'troubled', destination, outcome });
+    }
+    if (outcome.imageIds.length === 0) return setState({ is: 'idle' });
+    onImported(destination.deckId, outcome.imageIds);
+  };
+
+  return { state, start, cancel: () => running.current?.abort() };
+};

@@ -1,0 +1,66 @@
+import type { PDFDocumentProxy } from 'pdfjs-dist';
+import {
+  MAX_IMAGE_EDGE,
+  PDF_SCALE,
+  THUMBNAIL_EDGE,
+} from '@/domain/import/limits';
+import { planPixels, UNFRAMED } from '@/domain/import/pixelPlan';
+import type { Bitmap } from '@/services/images/bitmap';
+import {
+  withWhiteCanvas,
+  wrapImageBitmap,
+} from '@/services/images/canvasBitmap.web';
+import { blobAt, discardFile } from '@/services/images/scratchFiles.web';
+import { oneAtATime } from '@/utils/oneAtATime';
+import type { PdfDocument } from './pdfDocument';
+import { readPdf } from './pdfJs.web';
+
+const drawPage = async (
+  pdf: PDFDocumentProxy,
+  number: number,
+  longEdge: number,
+): Promise<Bitmap> => {
+  const page = await pdf.getPage(number);
+  const { width, height } = page.getViewport({ scale: 1 });
+  const scale = Math.min(PDF_SCALE, longEdge / Math.max(width, height));
+  const size = {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+  return withWhiteCanvas(size, async ({ canvas }) => {
+    await page.render({ canvas, viewport: page.getViewport({ scale }) })
+      .promise;
+    return wrapImageBitmap(await createImageBitmap(canvas));
+  }).finally(() => page.cleanup());
+};
+
+export const loadPdf = async (url: string): Promise<PdfDocument> => {
+  const pdf = await readPdf(await blobAt(url));
+  const inTurn = oneAtATime();
+  const previews = new Map<number, string>();
+
+  const drawPreview = async (page: number): Promise<string> => {
+    const bitmap = await drawPage(pdf, page, THUMBNAIL_EDGE);
+    const preview = await bitmap
+      .encode(planPixels(bitmap, UNFRAMED, THUMBNAIL_EDGE), 'jpg')
+      .finally(bitmap.release);
+    previews.set(page, preview.url);
+    return preview.url;
+  };
+
+  return {
+    pageCount: pdf.numPages,
+    renderPage: (page) => inTurn(() => drawPage(pdf, page, MAX_IMAGE_EDGE)),
+    // A page that has scrolled away by its turn is skipped.
+    previewUrl: async (page, signal) =>
+      previews.get(page) ??
+      inTurn(async () =>
+        signal.aborted ? null : (previews.get(page) ?? drawPreview(page)),
+      ),
+    close: () =>
+      void inTurn(() => {
+        previews.forEach(discardFile);
+        return pdf.destroy();
+      }),
+  };
+};

@@ -1,0 +1,71 @@
+import { addEventListener } from 'expo-linking';
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+} from 'expo-sharing';
+import { AppState } from 'react-native';
+import { tooManyImages } from '@/domain/import/limits';
+import { oneAtATime } from '@/utils/oneAtATime';
+import { Problem } from '@/utils/problems';
+import { keepShare, keptShares } from './shareFolders';
+import type { Share, ShareInbox } from './shareInbox';
+
+/** Copies out what the system holds, since clearing it deletes the files. */
+const collect = async (): Promise<Share[]> => {
+  const payloads = getSharedPayloads();
+  if (payloads.length === 0) return [];
+  // Resolving a link would download it, so none gets that far.
+  const refusal = payloads.some(
+    ({ shareType }) => shareType === 'url' || shareType === 'text',
+  )
+    ? 'Only images can be shared into Coverslip. Share them without text or links.'
+    : tooManyImages(payloads.length);
+  if (refusal) {
+    clearSharedPayloads();
+    throw new Problem(refusal);
+  }
+  const files = (await getResolvedSharedPayloadsAsync()).map((file, index) => ({
+    url: file.contentUri ?? file.value,
+    name: file.originalName ?? `Image ${index + 1}`,
+  }));
+  const share = await keepShare(files, Date.now());
+  // A share that came in meanwhile is left for its own turn.
+  if (JSON.stringify(getSharedPayloads()) === JSON.stringify(payloads))
+    clearSharedPayloads();
+  return [share];
+};
+
+export const openDeviceShares = (): ShareInbox => {
+  const waiting: Share[] = [];
+  const inTurn = oneAtATime();
+  let hasRestored = false;
+  const restore = async (): Promise<Share[]> => {
+    if (hasRestored) return [];
+    hasRestored = true;
+    return keptShares();
+  };
+
+  return {
+    hasWaiting: () => waiting.length > 0,
+    take: () => waiting.shift(),
+    watch: (onArrival, onError) => {
+      const receive = (find: () => Promise<Share[]>): void =>
+        void inTurn(find).then((shares) => {
+          waiting.push(...shares);
+          if (shares.length > 0) onArrival();
+        }, onError);
+      receive(restore);
+      receive(collect);
+      // A share opens the app with a link, which only says to go and look.
+      const linking = addEventListener('url', () => receive(collect));
+      const waking = AppState.addEventListener('change', (state) => {
+        if (state === 'active') receive(collect);
+      });
+      return () => {
+        linking.remove();
+        waking.remove();
+      };
+    },
+  };
+};
