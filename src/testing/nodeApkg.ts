@@ -8,6 +8,7 @@ import {
 } from '@/services/apkg/importPackage';
 import type { Library } from '@/services/library/library';
 import { openNodeDatabase } from './nodeDatabase';
+import { openTestLibrary, setPaid, type TestLibrary } from './testLibrary';
 
 /** sql.js and sharp in place of the device's SQLite and image tools. */
 export const nodeApkgParts = (library: Library): ApkgParts => ({
@@ -67,4 +68,19 @@ export const exportBytes = async (
     options,
   );
   return packages;
+};
+
+/** Imports packages, in turn, into a new paid library. */
+export const importAfresh = async (
+  ...packages: Uint8Array[]
+): Promise<{
+  library: TestLibrary;
+  reports: ImportReport[];
+  deckId: string;
+}> => {
+  const library = await openTestLibrary();
+  await setPaid(library, true);
+  const reports: ImportReport[] = [];
+  for (const bytes of packages) reports.push(await importBytes(library, bytes));
+  return { library, reports, deckId: reports[0]?.deckIds[0] ?? '' };
 };

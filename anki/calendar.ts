@@ -1,0 +1,5 @@
+import { addDays, localDay } from '@/domain/schedule/day';
+
+/** The date that Anki calls today: its days end at 04:00. */
+export const ankiToday = ({ dayEndsAt }) =>
+  addDays(localDay(dayEndsAt * 1000), -1);

@@ -1,0 +1,178 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { addDays, localDay } from '@/domain/schedule/day';
+import { setDeckOptions, setExamDate } from '@/services/library/commands/decks';
+import { deckContents, digest } from '@/testing/deckContents';
+import { exportBytes, importAfresh, importBytes } from '@/testing/nodeApkg';
+import { addRichDeck, TRICKY_TEXT } from '@/testing/richDeck';
+import { openTestLibrary } from '@/testing/testLibrary';
+import { ankiToday } from './calendar';
+import { runAnki, scratchFolder } from './environment';
+
+const judge = (...packages: Buffer[]) => {
+  const folder = scratchFolder();
+  const paths = packages.map((bytes, index) => {
+    writeFileSync(join(folder, `${index}.apkg`), bytes);
+    return join(folder, `${index}.apkg`);
+  });
+  const out = join(folder, 'out.apkg');
+  const verdict = runAnki(join(import.meta.dirname, 'judge.py'), out, ...paths);
+  return { ...verdict, exported: readFileSync(out) };
+};
+
+const dateOf = (card, anki) => addDays(ankiToday(anki), card.due - anki.today);
+const boxes = (card, ordinal) =>
+  card.shapes
+    .filter((shape) => shape.ordinal === ordinal)
+    .map(({ left, top, width, height }) => [left, top, width, height]);
+
+const openRich = async () => {
+  const library = await openTestLibrary();
+  return { library, ...(await addRichDeck(library)) };
+};
+
+describe('a deck that Anki imports twice', () => {
+  let library, ours, anki;
+  beforeAll(async () => {
+    const rich = await openRich();
+    library = rich.library;
+    ours = await deckContents(library, rich.deckId);
+    const first = await exportBytes(library, rich.deckId);
+    library.clock.now += 5000;
+    anki = judge(...first, ...(await exportBytes(library, rich.deckId)));
+  });
+
+  it('has each card once, as a native note', () => {
+    expect(anki.logs).toEqual([
+      { new: 6, updated: 0, duplicate: 0, conflicting: 0 },
+      { new: 0, updated: 0, duplicate: 6, conflicting: 0 },
+    ]);
+    expect(anki.cards.map((card) => card.stockKind)).toEqual([
+      6, 6, 6, 6, 6, 1,
+    ]);
+    expect(anki.cards[0].deck).toBe('Earth::Water');
+    expect(anki.cards[0].question).toContain('data-shape="rect"');
+  });
+
+  it('passes the database, media and empty card checks', () => {
+    expect(anki.databaseCheck).toEqual([
+      'Database rebuilt and optimized.',
+      true,
+    ]);
+    expect(anki).toMatchObject({
+      emptyCards: 0,
+      missingMedia: [],
+      unusedMedia: [],
+    });
+  });
+
+  it('has the shapes and covers', () => {
+    for (const [index, card] of anki.cards.slice(0, 5).entries()) {
+      expect(boxes(card, 1)).toEqual(ours[index].rects);
+      expect(boxes(card, 0)).toEqual(ours[index].image.covers);
+    }
+  });
+
+  it('has the media, and takes typed text for no sound', () => {
+    const { answer, image } = ours[0];
+    expect(Object.values(anki.media).sort()).toEqual(
+      [image.file, ...answer.images, ...answer.sounds].sort(),
+    );
+    expect(anki.cards[0].sounds.map((name) => anki.media[name])).toEqual(
+      answer.sounds,
+    );
+  });
+
+  it('has the schedule and history', () => {
+    const [, learning, review, lapsed, resting] = anki.cards;
+    expect(anki.cards.map(({ type, queue }) => [type, queue])).toEqual([
+      [0, 0],
+      [1, 1],
+      [2, 2],
+      [3, 1],
+      [2, -1],
+      [0, 0],
+    ]);
+    expect(learning).toMatchObject({
+      due: Math.floor(ours[1].due / 1000),
+      left: 1,
+    });
+    expect(dateOf(review, anki)).toBe(ours[2].due);
+    expect(dateOf(resting, anki)).toBe(ours[4].due);
+    expect(review).toMatchObject({ ivl: 11, factor: 2650, reps: 3 });
+    expect(review.reviews.map((entry) => entry.slice(1))).toEqual([
+      [4, 3, 0],
+      [3, 5, 1],
+      [4, 11, 1],
+    ]);
+    expect(lapsed).toMatchObject({ lapses: 1, factor: 2300 });
+    expect(anki.cards.map((card) => card.reviews.length)).toEqual([
+      0, 1, 3, 2, 1, 0,
+    ]);
+  });
+
+  it('comes back from Anki with its content, and as no stranger', async () => {
+    const back = await importAfresh(anki.exported);
+    const cards = await deckContents(back.library, back.deckId);
+    const content = ({ rects, image, front, state, step, suspended }) => ({
+      rects,
+      image,
+      front,
+      state,
+      step,
+      suspended,
+    });
+    expect(cards.map(content)).toEqual(ours.map(content));
+    expect(cards[0].answer).toMatchObject({
+      text: TRICKY_TEXT,
+      sounds: ours[0].answer.sounds,
+    });
+    expect(cards[2].due).toBe(ours[2].due);
+    expect(await importBytes(library, anki.exported)).toMatchObject({
+      questions: 0,
+      duplicates: 6,
+    });
+  });
+});
+
+it('updates an edited note in place', async () => {
+  const { library, deckId, questionIds } = await openRich();
+  const before = await exportBytes(library, deckId);
+  library.clock.now += 5000;
+  await library.write((tx) =>
+    tx.patch('answerExtras', questionIds[5], { text: 'Snow' }),
+  );
+  const anki = judge(...before, ...(await exportBytes(library, deckId)));
+  expect(anki.logs[1]).toEqual({
+    new: 0,
+    updated: 1,
+    duplicate: 5,
+    conflicting: 0,
+  });
+  expect(anki.cards[5].fields[1]).toBe('Snow');
+});
+
+it('gets hidden neighbours, the exam cap and a framed picture, in parts', async () => {
+  const { library, deckId, imageIds } = await openRich();
+  const today = localDay(library.now());
+  await setDeckOptions(library, deckId, { hideOthers: true });
+  await setExamDate(library, deckId, addDays(today, 5));
+  await library.write((tx) =>
+    tx.patch('images', imageIds[0], {
+      crop: { x: 0, y: 0, w: 1, h: 0.6 },
+      rotation: 90,
+    }),
+  );
+  const packages = await exportBytes(library, deckId, { partBytes: 1 });
+  const anki = judge(...packages);
+  expect(packages).toHaveLength(6);
+  expect(anki.cards).toHaveLength(6);
+  expect(anki.databaseCheck[1]).toBe(true);
+  expect(boxes(anki.cards[1], 0)).toHaveLength(6);
+  expect(anki.cards[1].shapes.every((shape) => shape.oi === 1)).toBe(true);
+  expect(dateOf(anki.cards[2], anki)).toBe(addDays(today, 4));
+  const [original] = library.disk.values();
+  expect(Object.values(anki.media)).not.toContain(digest(original));
+  expect(anki.missingMedia).toEqual([]);
+});

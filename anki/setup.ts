@@ -1,0 +1,1 @@
+export { installAnki as setup } from './environment';

@@ -1,0 +1,179 @@
+import fc from 'fast-check';
+import JSZip from 'jszip';
+import { expect, it } from 'vitest';
+import { EMPTY_SIDE } from '@/domain/library/sideContent';
+import { addDays, localDay } from '@/domain/schedule/day';
+import { GRADES } from '@/domain/schedule/scheduler';
+import { setDeckOptions, setExamDate } from '@/services/library/commands/decks';
+import { findRecord } from '@/services/library/tables';
+import { deckContents } from '@/testing/deckContents';
+import {
+  exportBytes,
+  importAfresh,
+  importBytes,
+  nodeApkgParts,
+} from '@/testing/nodeApkg';
+import { addHistory, addRichDeck } from '@/testing/richDeck';
+import { addSampleDeck } from '@/testing/sampleDeck';
+import { dumpTables, openTestLibrary } from '@/testing/testLibrary';
+import { exportDeck } from './exportDeck';
+import { Cancelled } from './pace';
+
+const roundTrip = async (library, deckId, options?) => {
+  const back = await importAfresh(
+    ...(await exportBytes(library, deckId, options)),
+  );
+  return { ...back, cards: await deckContents(back.library, back.deckId) };
+};
+
+it.each([
+  ['one package', undefined, 1],
+  ['a package for each card', 1, 6],
+])('gives a deck back through %s', async (_, partBytes, count) => {
+  const library = await openTestLibrary();
+  const { deckId } = await addRichDeck(library);
+  await setDeckOptions(library, deckId, {
+    hideOthers: true,
+    intensity: 'light',
+  });
+  await setExamDate(library, deckId, addDays(localDay(library.now()), 5));
+  const before = await dumpTables(library);
+  const back = await roundTrip(library, deckId, { partBytes });
+  expect(back.reports).toHaveLength(count);
+  // Reviews that share a millisecond are moved apart, as Anki requires.
+  const toTheSecond = (cards) =>
+    JSON.stringify(
+      cards,
+      (key, value) =>
+        key === 'reviewedAt'
+          ? Math.round((value - library.now()) / 1000)
+          : value,
+      1,
+    );
+  expect(toTheSecond(back.cards)).toEqual(
+    toTheSecond(await deckContents(library, deckId)),
+  );
+  const { name, examDate, intensity, hideOthers } = await library.read((sql) =>
+    findRecord(sql, 'decks', deckId),
+  );
+  expect(
+    await back.library.read((sql) => findRecord(sql, 'decks', back.deckId)),
+  ).toMatchObject({ name, examDate, intensity, hideOthers });
+  expect(await dumpTables(library)).toEqual(before);
+});
+
+it('gives back any masks, answers, schedule and history', async () => {
+  const half = fc.integer({ min: 1000, max: 500_000 }).map((n) => n / 1e6);
+  const rect = fc.record({ x: half, y: half, w: half, h: half });
+  const card = fc.record({
+    rects: fc.array(rect, { minLength: 1, maxLength: 3 }),
+    text: fc.string({ unit: 'grapheme' }),
+    grades: fc.array(fc.constantFrom(...GRADES), { maxLength: 6 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(card, { minLength: 1, maxLength: 13, size: 'max' }),
+      fc.boolean(),
+      async (cards, hideOthers) => {
+        const library = await openTestLibrary();
+        const { deckId, questionIds } = await addSampleDeck(library, {
+          questions: cards.length,
+          deck: { hideOthers },
+        });
+        for (const [index, { rects, text, grades }] of cards.entries()) {
+          const id = questionIds[index];
+          library.clock.now += 1000;
+          await library.write(async (tx) => {
+            await tx.patch('masks', id, {
+              ...rects[0],
+              moreRects: rects.slice(1),
+            });
+            await tx.put('answerExtras', [
+              { ...EMPTY_SIDE, id, questionId: id, text },
+            ]);
+          });
+          await addHistory(library, id, grades);
+        }
+        expect((await roundTrip(library, deckId)).cards).toEqual(
+          await deckContents(library, deckId),
+        );
+      },
+    ),
+    { numRuns: 15 },
+  );
+});
+
+it('adds nothing to the library that wrote it', async () => {
+  const library = await openTestLibrary();
+  const { deckId } = await addRichDeck(library);
+  const before = await dumpTables(library);
+  const [bytes] = await exportBytes(library, deckId);
+  expect(await importBytes(library, bytes)).toMatchObject({
+    questions: 0,
+    duplicates: 6,
+  });
+  expect(await dumpTables(library)).toEqual(before);
+});
+
+it('draws the frame in, and leaves out what was cropped away', async () => {
+  const library = await openTestLibrary();
+  const { deckId, imageIds, questionIds } = await addSampleDeck(library, {
+    questions: 1,
+  });
+  await library.write(async (tx) => {
+    await tx.patch('masks', questionIds[0], { x: 0.1, y: 0.1, w: 0.2, h: 0.1 });
+    await tx.patch('images', imageIds[0], {
+      crop: { x: 0, y: 0, w: 0.5, h: 0.5 },
+      rotation: 90,
+      covers: [{ x: 0.7, y: 0.7, w: 0.1, h: 0.1 }],
+    });
+  });
+  const [bytes] = await exportBytes(library, deckId);
+  expect(Object.keys((await JSZip.loadAsync(bytes)).files)).toEqual([
+    '0',
+    'collection.anki21',
+    'media',
+  ]);
+  expect((await roundTrip(library, deckId)).cards).toMatchObject([
+    { rects: [[0.6, 0.2, 0.2, 0.4]], image: { size: [500, 450], covers: [] } },
+  ]);
+  expect(library.disk.size).toBe(2);
+});
+
+it('keeps each package under its size', async () => {
+  const library = await openTestLibrary();
+  const { deckId } = await addSampleDeck(library, {
+    questions: 400,
+    deck: { hideOthers: true },
+  });
+  const packages = await exportBytes(library, deckId, { partBytes: 500_000 });
+  expect(packages.length).toBeGreaterThan(1);
+  for (const bytes of packages) {
+    const collection = await (await JSZip.loadAsync(bytes))
+      .file('collection.anki21')
+      .async('uint8array');
+    expect(Math.max(bytes.length, collection.length)).toBeLessThan(500_000);
+  }
+  const back = await importAfresh(...packages);
+  expect(await deckContents(back.library, back.deckId)).toEqual(
+    await deckContents(library, deckId),
+  );
+});
+
+it('counts missing files, and hands over nothing once cancelled', async () => {
+  const library = await openTestLibrary();
+  const { deckId } = await addSampleDeck(library);
+  library.disk.clear();
+  const stop = new AbortController();
+  const calls = [];
+  const output = {
+    write: () => stop.abort(),
+    finish: async () => calls.push('finish'),
+    discard: () => calls.push('discard'),
+  };
+  const run = (options?) =>
+    exportDeck(nodeApkgParts(library), deckId, () => output, options);
+  await expect(run({ signal: stop.signal })).rejects.toThrow(Cancelled);
+  expect(await run()).toEqual({ cards: 3, packages: 1, missingFiles: 1 });
+  expect(calls).toEqual(['discard', 'finish']);
+});

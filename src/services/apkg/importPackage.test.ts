@@ -1,0 +1,252 @@
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '@/domain/schedule/day';
+import { deleteRecord } from '@/services/library/commands/decks';
+import { loadUsage } from '@/services/library/queries/usage';
+import { selectRecords } from '@/services/library/tables';
+import { ankiPackage, basicNotes } from '@/testing/ankiPackage';
+import { deckContents } from '@/testing/deckContents';
+import { exportBytes, importAfresh, importBytes } from '@/testing/nodeApkg';
+import { addSampleDeck } from '@/testing/sampleDeck';
+import { openTestLibrary, setPaid } from '@/testing/testLibrary';
+import { Cancelled } from './pace';
+
+const blank = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'white' } });
+const PICTURE = await blank(200, 100).png().toBuffer();
+const rect = (ordinal: number, left: number) =>
+  `{{c${ordinal}::image-occlusion:rect:left=${left}:top=.1:width=.1:height=.1}}`;
+const masked = (
+  shapes: string,
+  { src = 'p.png', header = '', ...rest } = {},
+) => ({
+  type: 'occlusion',
+  fields: [shapes, `<img src="${src}">`, header, '', ''],
+  ...rest,
+});
+const all = (library, kind) =>
+  library.read((sql) => selectRecords(sql, kind, 'ORDER BY rowid'));
+const importNotes = async (notes, media = { 'p.png': PICTURE }) => {
+  const { library, reports, deckId } = await importAfresh(
+    await ankiPackage(notes, media),
+  );
+  return {
+    library,
+    report: reports[0],
+    cards: () => deckContents(library, deckId),
+  };
+};
+
+it('shares an image between notes with one deck, picture and header', async () => {
+  const { library } = await importNotes([
+    masked(rect(1, 0.1) + rect(0, 0.3) + rect(0, 0.8)),
+    masked(rect(1, 0.3001)),
+    masked(rect(1, 0.5), { header: 'Other' }),
+    masked(rect(1, 0.5), { deck: 'Elsewhere' }),
+  ]);
+  expect(await all(library, 'images')).toMatchObject([
+    {
+      covers: [{ x: 0.8 }],
+      caption: null,
+      awaitingMasks: false,
+      source: 'apkg',
+    },
+    { caption: 'Other', position: 1 },
+    { position: 0 },
+  ]);
+  expect(library.disk.size).toBe(1);
+});
+
+it('maps Image Occlusion Enhanced by what its fields hold', async () => {
+  const id = `${'a'.repeat(32)}-ao`;
+  const svg = (masks: string) =>
+    `<svg width="200" height="100"><g><text>Left</text></g><g>${masks}</g></svg>`;
+  const note = (n: number) => ({
+    type: 'enhanced',
+    fields: [
+      `${id}-${n}`,
+      'Heart',
+      '<img src="p.png" />',
+      `<img src="${id}-${n}-Q.svg" />`,
+      '',
+      `Remark ${n}`,
+      `<img src="${id}-${n}-A.svg" />`,
+      `<img src="${id}-O.svg" />`,
+    ],
+  });
+  const box = '<rect x="20" y="10" width="20" height="10"';
+  const { library, report, cards } = await importNotes(
+    [note(1), note(2), note(3)],
+    {
+      'p.png': PICTURE,
+      [`${id}-1-Q.svg`]: svg(`${box} class="qshape"/><circle r="9"/>`),
+      [`${id}-2-Q.svg`]: svg(
+        `<g class="qshape">${box}/><circle cx="100" cy="50" r="10"/></g>`,
+      ),
+    },
+  );
+  expect(await cards()).toMatchObject([
+    {
+      rects: [[0.1, 0.1, 0.1, 0.1]],
+      answer: { text: 'Remark 1', images: [] },
+      image: { caption: 'Heart\nLeft' },
+    },
+    {
+      rects: [
+        [0.1, 0.1, 0.1, 0.1],
+        [0.45, 0.4, 0.1, 0.2],
+      ],
+      image: { position: 0 },
+    },
+  ]);
+  expect(report).toMatchObject({
+    unusableNotes: 1,
+    reshaped: 1,
+    missingFiles: expect.arrayContaining([`${id}-3-Q.svg`]),
+  });
+  expect(await all(library, 'decks')).toMatchObject([{ hideOthers: true }]);
+});
+
+it('stores pictures upright and within 3,000 px, whatever their names', async () => {
+  const media = {
+    'turned.png': await blank(200, 100)
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer(),
+    '../../large': await blank(4000, 40).png().toBuffer(),
+    'Cafe\u0301 1.gif': await blank(30, 20).gif().toBuffer(),
+    'drawn.svg':
+      '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 8000 40"/>',
+  };
+  const sources = [
+    'turned.png',
+    '../../large',
+    'Caf%C3%A9%201.gif',
+    'DRAWN.svg',
+  ];
+  const { library, report } = await importNotes(
+    sources.map((src) => masked(rect(1, 0.1), { src })),
+    media,
+  );
+  const images = await all(library, 'images');
+  expect(
+    images.map(({ localUri, width, height }) => [
+      localUri.slice(-3),
+      width,
+      height,
+    ]),
+  ).toEqual([
+    ['jpg', 100, 200],
+    ['png', 3000, 30],
+    ['gif', 30, 20],
+    ['svg', 8000, 40],
+  ]);
+  expect(report).toMatchObject({ shrunkPictures: 1, missingFiles: [] });
+  // The four, and the large one's thumbnail.
+  expect(library.disk.size).toBe(5);
+});
+
+it('reports what is missing, and keeps what can be asked', async () => {
+  const inline = `<img src="data:image/png;base64,${PICTURE.toString('base64')}">`;
+  const { report, cards } = await importNotes(
+    [
+      masked(rect(1, 0.1), { ords: [0, 1] }),
+      masked(rect(1, 0.1), { src: 'gone.png' }),
+      masked(rect(1, 0.1), { src: 'broken.png' }),
+      {
+        type: 'basic',
+        fields: [
+          '<img src="https://example.com/a.png">',
+          `${inline}[sound:a.mp3][sound:b.ogg][sound:c.mkv]`,
+        ],
+      },
+    ],
+    {
+      'p.png': PICTURE,
+      'broken.png': 'no',
+      'a.mp3': 'a',
+      'b.ogg': 'b',
+      'c.mkv': 'c',
+    },
+  );
+  expect(report).toMatchObject({
+    questions: 2,
+    unusableNotes: 2,
+    emptyCards: 1,
+    missingFiles: [
+      'gone.png',
+      'broken.png',
+      'https://example.com/a.png',
+      'c.mkv',
+    ],
+  });
+  expect((await cards())[1]).toMatchObject({
+    front: { text: 'Missing file: https://example.com/a.png' },
+    answer: { images: { length: 1 }, sounds: { length: 2 } },
+  });
+});
+
+it('adds nothing twice, and brings back what was deleted', async () => {
+  const notes = basicNotes(2).map((note) => ({
+    ...note,
+    guid: 'same',
+    ords: [0, 1],
+  }));
+  const bytes = await ankiPackage(notes);
+  const { library, reports, deckId } = await importAfresh(bytes, bytes);
+  expect(reports).toMatchObject([
+    { questions: 4 },
+    { questions: 0, duplicates: 4 },
+  ]);
+  const [exported] = await exportBytes(library, deckId);
+  expect((await importAfresh(exported, bytes)).reports[1].questions).toBe(0);
+  await deleteRecord(library, 'decks', deckId);
+  expect((await importBytes(library, bytes)).questions).toBe(4);
+});
+
+describe('on the free tier', () => {
+  it('asks, fills the room that is left, and adds the rest after an upgrade', async () => {
+    const library = await openTestLibrary();
+    await addSampleDeck(library, { questions: 298 });
+    const bytes = await ankiPackage(
+      [masked(rect(1, 0.1) + rect(2, 0.3) + rect(3, 0.5), { ords: [0, 1, 2] })],
+      { 'p.png': PICTURE },
+    );
+    const asked = [];
+    const refuse = async (...numbers) => asked.push(numbers) < 0;
+    await expect(
+      importBytes(library, bytes, { acceptsFewer: refuse }),
+    ).rejects.toThrow(Cancelled);
+    expect(asked).toEqual([[3, 2]]);
+    const { deckIds, ...report } = await importBytes(library, bytes);
+    expect(report).toMatchObject({ questions: 2, overQuota: 1 });
+
+    await setPaid(library, true);
+    expect(await importBytes(library, bytes)).toMatchObject({
+      questions: 1,
+      deckIds,
+    });
+    const cards = await deckContents(library, deckIds[0]);
+    expect(
+      cards.map(({ rects, image }) => [rects[0][0], image.position]),
+    ).toEqual([
+      [0.1, 0],
+      [0.3, 0],
+      [0.5, 0],
+    ]);
+  });
+
+  it('allows one import in 30 days, not counting an empty one', async () => {
+    const library = await openTestLibrary({
+      now: new Date(2027, 0, 1, 12).getTime(),
+    });
+    await importBytes(library, await ankiPackage([]));
+    expect((await library.read(loadUsage)).lastApkgImportAt).toBeNull();
+    await importBytes(library, await ankiPackage(basicNotes(1)));
+    const more = await ankiPackage(basicNotes(2));
+    library.clock.now += 30 * DAY_MS - 1;
+    await expect(importBytes(library, more)).rejects.toThrow(/next is on .*31/);
+    library.clock.now += 1;
+    expect((await importBytes(library, more)).questions).toBe(1);
+  });
+});

@@ -1,0 +1,62 @@
+import { createHash } from 'node:crypto';
+import { tidy } from '@/domain/apkg/shapes';
+import type { SideContent } from '@/domain/library/records';
+import { hasContent } from '@/domain/library/sideContent';
+import { rectsOf } from '@/domain/masks/draft';
+import type { Rect } from '@/domain/masks/rect';
+import { startPace } from '@/services/apkg/pace';
+import { snapshotDeck } from '@/services/apkg/write/deckSnapshot';
+import type { Library } from '@/services/library/library';
+
+export const digest = (bytes: Uint8Array): string =>
+  createHash('sha1').update(bytes).digest('hex');
+
+const box = ({ x, y, w, h }: Rect): number[] => [x, y, w, h].map(tidy);
+
+/** A deck's cards without ids, stamps or paths, to compare across libraries. */
+export const deckContents = async (
+  library: Library,
+  deckId: string,
+): Promise<object[]> => {
+  const { cards } = await library.read((sql) =>
+    snapshotDeck(sql, deckId, startPace({})),
+  );
+  const digests = (paths: string[]): Promise<string[]> =>
+    Promise.all(paths.map((path) => library.files.read(path).then(digest)));
+  const side = async (content?: SideContent | null): Promise<object | null> =>
+    content && hasContent(content)
+      ? {
+          text: content.text,
+          images: await digests(content.imageUris),
+          sounds: await digests(
+            [content.audioUri ?? [], content.moreAudioUris].flat(),
+          ),
+          audioMs: content.audioMs,
+          audioPeaks: content.audioPeaks,
+        }
+      : null;
+  return Promise.all(
+    cards.map(async ({ question, answer, history, masked }) => ({
+      front: await side(question.front),
+      answer: await side(answer),
+      rects: masked && rectsOf(masked.mask).map(box),
+      image: masked && {
+        file: (await digests([masked.image.localUri]))[0],
+        size: [masked.image.width, masked.image.height],
+        position: masked.image.position,
+        caption: masked.image.caption,
+        covers: masked.image.covers.map(box),
+      },
+      state: question.state,
+      step: question.step,
+      due: question.state === 'new' ? null : question.due,
+      intervalDays: question.intervalDays,
+      ease: question.ease,
+      reps: question.reps,
+      lapses: question.lapses,
+      lastReviewedAt: question.lastReviewedAt,
+      suspended: question.suspended,
+      history,
+    })),
+  );
+};

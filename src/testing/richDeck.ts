@@ -1,0 +1,92 @@
+import { newQuestion } from '@/domain/library/newRecords';
+import type { Grade } from '@/domain/library/records';
+import { EMPTY_SIDE } from '@/domain/library/sideContent';
+import { DAY_MS, MINUTE_MS } from '@/domain/schedule/day';
+import { nextSchedule } from '@/domain/schedule/scheduler';
+import type { Library } from '@/services/library/library';
+import { findRecord } from '@/services/library/tables';
+import { addSampleDeck, type SampleDeck } from './sampleDeck';
+import { sampleDiagram } from './sampleDiagram';
+
+export const TRICKY_TEXT =
+  ' <b>a</b> & "b"  [sound:x.mp3]\n\n{{c2::c}} [$]x[/$] &amp; 🫀\t';
+
+/** Grades a question once for each of `grades`, the last a minute ago. */
+export const addHistory = (
+  library: Library,
+  questionId: string,
+  grades: readonly Grade[],
+): Promise<void> =>
+  library.write(async (tx) => {
+    let card = await findRecord(tx, 'questions', questionId);
+    for (const [index, grade] of grades.entries()) {
+      if (!card) return;
+      const reviewedAt =
+        tx.now - MINUTE_MS - (grades.length - 1 - index) * 9 * DAY_MS;
+      const { state: prevState, intervalDays: prevInterval } = card;
+      card = nextSchedule(card, grade, 'intense', reviewedAt);
+      const log = { questionId, grade, reviewedAt, prevState, prevInterval };
+      await tx.put('questions', [card]);
+      await tx.put('reviewLogs', [
+        { ...log, id: library.newId(), newInterval: card.intervalDays },
+      ]);
+    }
+  });
+
+/**
+ * Five masks on one image, then a basic card. In order: new with a full answer
+ * and two boxes, learning, review, relearning, and a suspended review.
+ */
+export const addRichDeck = async (library: Library): Promise<SampleDeck> => {
+  const sample = await addSampleDeck(library, {
+    name: 'Earth › Water',
+    questions: 5,
+  });
+  const [first = '', learning = '', review = '', lapsed = '', resting = ''] =
+    sample.questionIds;
+  const [picture, sound] = [
+    library.newMediaPath('png'),
+    library.newMediaPath('m4a'),
+  ];
+  await library.files.write(picture, await sampleDiagram(0.1));
+  await library.files.write(sound, new TextEncoder().encode('a recording'));
+  const pictured = {
+    ...EMPTY_SIDE,
+    imageUris: [picture],
+    thumbnailUris: [picture],
+  };
+  const basic = library.newId();
+  await library.write(async (tx) => {
+    await tx.patch('images', sample.imageIds[0] ?? '', {
+      caption: 'Figure <1>',
+      covers: [{ x: 0.4, y: 0.5, w: 0.1, h: 0.05 }],
+    });
+    await tx.patch('masks', first, {
+      moreRects: [{ x: 0.05, y: 0.1, w: 0.1, h: 0.04 }],
+    });
+    await tx.patch('questions', resting, { suspended: true });
+    await tx.put('questions', [
+      {
+        ...newQuestion(basic, sample.deckId, tx.now + 9),
+        maskId: null,
+        front: { ...pictured, text: 'What is it?' },
+      },
+    ]);
+    const recorded = { audioUri: sound, audioMs: 1200, audioPeaks: [0.2, 1] };
+    await tx.put('answerExtras', [
+      {
+        ...pictured,
+        ...recorded,
+        id: first,
+        questionId: first,
+        text: TRICKY_TEXT,
+      },
+      { ...EMPTY_SIDE, id: basic, questionId: basic, text: 'Rain' },
+    ]);
+  });
+  await addHistory(library, learning, ['good']);
+  await addHistory(library, review, ['easy', 'good', 'easy']);
+  await addHistory(library, lapsed, ['easy', 'again']);
+  await addHistory(library, resting, ['easy']);
+  return { ...sample, questionIds: [...sample.questionIds, basic] };
+};
