@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { addDays, localDay } from '@/domain/schedule/day';
 import { setDeckOptions, setExamDate } from '@/services/library/commands/decks';
+import type { Library } from '@/services/library/library';
 import { deckContents, digest } from '@/testing/deckContents';
 import { exportBytes, importAfresh, importBytes } from '@/testing/nodeApkg';
 import { addRichDeck, TRICKY_TEXT } from '@/testing/richDeck';
@@ -33,7 +34,9 @@ const openRich = async () => {
 };
 
 describe('a deck that Anki imports twice', () => {
-  let library, ours, anki;
+  let library: Library;
+  let ours: Awaited<ReturnType<typeof deckContents>>;
+  let anki: ReturnType<typeof judge>;
   beforeAll(async () => {
     const rich = await openRich();
     library = rich.library;

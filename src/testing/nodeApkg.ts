@@ -24,8 +24,9 @@ export const nodeApkgParts = (library: Library): ApkgParts => ({
         height: Math.floor(crop.h * height),
       });
     }
+    // In one pass, sharp would turn the picture before it crops it.
     const extension = path.endsWith('.jpg') ? 'jpg' : 'png';
-    const { data, info } = await image
+    const { data, info } = await sharp(await image.toBuffer())
       .rotate(rotation)
       .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
       .toFormat(extension === 'jpg' ? 'jpeg' : 'png')

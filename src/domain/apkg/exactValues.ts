@@ -17,9 +17,12 @@ const instant = z.int().check(z.gte(0), z.lte(1e14));
 const day = instant.check(z.multipleOf(DAY_MS));
 
 const exactCard = z.object({
-  imageId: z.optional(z.string()),
+  /** The key of the first card on its image, which may be in another part. */
+  firstOnImage: z.optional(z.string()),
   /** Of a review card: its date before the exam cap. */
   reviewDay: z.optional(day),
+  /** Of a card on a minute step. */
+  stepEndsAt: z.optional(instant),
   intervalDays: days,
   ease: within(MIN_EASE, MAX_EASE),
   lastReviewedAt: z.nullable(instant),

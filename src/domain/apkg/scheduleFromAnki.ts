@@ -126,7 +126,8 @@ export const scheduleFromAnki = (
   return {
     ...studied,
     step: clamp(steps - (card.left % 1000), 0, steps - 1),
-    uncappedDue: isInstant ? due * 1000 : localMidnight(day),
+    uncappedDue:
+      exact?.stepEndsAt ?? (isInstant ? due * 1000 : localMidnight(day)),
     intervalDays: 0,
   };
 };

@@ -1,15 +1,11 @@
 import { packageFileName } from '@/domain/apkg/deckPath';
 import type { ApkgParts, PackageOutput } from './apkgParts';
 import { EXPORT_PART_BYTES } from './limits';
-import { type Pace, startPace, type Watcher } from './pace';
-import { cardRowWriter } from './write/cardRows';
-import { type DeckSnapshot, snapshotDeck } from './write/deckSnapshot';
-import {
-  type ExportedFile,
-  type ExportMedia,
-  openExportMedia,
-} from './write/exportMedia';
-import { type PackageContent, writePackage } from './write/writePackage';
+import { startPace, type Watcher } from './pace';
+import { snapshotDeck } from './write/deckSnapshot';
+import { openExportMedia } from './write/exportMedia';
+import { splitIntoPackages } from './write/splitIntoPackages';
+import { writePackage } from './write/writePackage';
 
 export interface ExportReport {
   cards: number;
@@ -21,51 +17,6 @@ export interface ExportReport {
 export interface ExportOptions extends Watcher {
   partBytes?: number;
 }
-
-/** A zip entry's two headers and its line in the media map. */
-const ENTRY_BYTES = 200;
-/** A zip without extensions, as jszip writes, holds 65,535 entries. */
-const MOST_FILES = 60_000;
-
-const splitIntoPackages = async (
-  snapshot: DeckSnapshot,
-  media: ExportMedia,
-  { now, partBytes }: Record<'now' | 'partBytes', number>,
-  pace: Pace,
-): Promise<PackageContent[]> => {
-  const rowsOf = cardRowWriter(snapshot, now);
-  let part: PackageContent = { cards: [], files: new Map() };
-  const packages = [part];
-  let bytes = 0;
-  const bytesToAdd = (files: readonly ExportedFile[]): number =>
-    files.reduce(
-      (sum, { name, size }) =>
-        sum + (part.files.has(name) ? 0 : size + ENTRY_BYTES),
-      0,
-    );
-
-  for (const [index, card] of snapshot.cards.entries()) {
-    const carried = await media.of(
-      card.masked?.image,
-      card.question.front,
-      card.answer,
-    );
-    const rows = rowsOf(card, carried);
-    const isFull =
-      bytes + rows.bytes + bytesToAdd(carried.files) > partBytes ||
-      part.files.size > MOST_FILES;
-    if (isFull && part.cards.length > 0) {
-      part = { cards: [], files: new Map() };
-      packages.push(part);
-      bytes = 0;
-    }
-    bytes += rows.bytes + bytesToAdd(carried.files);
-    part.cards.push(rows);
-    for (const file of carried.files) part.files.set(file.name, file);
-    await pace.step(index / snapshot.cards.length);
-  }
-  return packages;
-};
 
 /**
  * Writes every card of a deck, in as many packages as it takes for each to be

@@ -63,6 +63,25 @@ const fromJson = (col: ColRow): Listings => ({
   })),
 });
 
+type Named = Record<'id' | 'name', string>;
+
+// As hex: on web, expo-sqlite's blobs are views that the next row overwrites.
+const configRows = async (
+  sql: Connection,
+  id: string,
+  from: string,
+): Promise<(Named & { config: Uint8Array })[]> => {
+  const rows = await sql.all<Named & { hex: string }>(
+    `SELECT CAST(${id} AS TEXT) AS id, name, hex(config) AS hex FROM ${from}`,
+  );
+  return rows.map(({ hex, ...row }) => ({
+    ...row,
+    config: Uint8Array.from(hex.match(/../g) ?? [], (pair) =>
+      Number.parseInt(pair, 16),
+    ),
+  }));
+};
+
 // SQLite lacks the collation that Anki gives its names. This copy is ours to
 // change, but its indexes on names are then out of order: search none.
 const FORGET_COLLATION = `PRAGMA writable_schema = ON;
@@ -71,18 +90,8 @@ const FORGET_COLLATION = `PRAGMA writable_schema = ON;
 
 const fromTables = async (sql: Connection): Promise<Listings> => {
   await sql.exec(FORGET_COLLATION);
-  type Row = { id: string; name: string; config: Uint8Array | null };
-  const rowsOf = async (
-    id: string,
-    from: string,
-  ): Promise<(Row & { config: Uint8Array })[]> =>
-    (
-      await sql.all<Row>(
-        `SELECT CAST(${id} AS TEXT) AS id, name, config FROM ${from}`,
-      )
-    ).map((row) => ({ ...row, config: row.config ?? new Uint8Array() }));
   const noteTypes = new Map<string, NoteType>();
-  for (const { id, config } of await rowsOf('id', 'notetypes')) {
+  for (const { id, config } of await configRows(sql, 'id', 'notetypes')) {
     noteTypes.set(id, {
       isCloze: numberIn(config, 1) === 1,
       stockKind: numberIn(config, 9) ?? 0,
@@ -90,13 +99,15 @@ const fromTables = async (sql: Connection): Promise<Listings> => {
       templates: [],
     });
   }
-  for (const { id, name, config } of await rowsOf(
+  for (const { id, name, config } of await configRows(
+    sql,
     'ntid',
     'fields ORDER BY ntid, ord',
   )) {
     noteTypes.get(id)?.fields.push({ name, tag: numberIn(config, 10) ?? null });
   }
-  for (const { id, config } of await rowsOf(
+  for (const { id, config } of await configRows(
+    sql,
     'ntid',
     'templates ORDER BY ntid, ord',
   )) {
@@ -104,7 +115,7 @@ const fromTables = async (sql: Connection): Promise<Listings> => {
       .get(id)
       ?.templates.push({ front: textIn(config, 1), back: textIn(config, 2) });
   }
-  const decks = await sql.all<Omit<Row, 'config'>>(
+  const decks = await sql.all<Named>(
     'SELECT CAST(id AS TEXT) AS id, name FROM decks',
   );
   const settings = await sql.all<{ name: string; json: string }>(

@@ -107,7 +107,7 @@ export const findCards = async (
         }
         const deckName = deckNameOf(card.deck);
         const imageKey = picture
-          ? [deckName, file, picture.header, exact?.imageId].join(
+          ? [deckName, file, picture.header, exact?.firstOnImage].join(
               FIELD_SEPARATOR,
             )
           : null;

@@ -1,7 +1,8 @@
 import type { DeckSettings } from '@/domain/apkg/exactValues';
 import { isSameRect, rectKey } from '@/domain/apkg/shapes';
 import { newDeck, newImage } from '@/domain/library/newRecords';
-import type { Fields, ImageItem } from '@/domain/library/records';
+import type { Fields, ImageItem, MaskShape } from '@/domain/library/records';
+import { rectsOf } from '@/domain/masks/draft';
 import type { Rect } from '@/domain/masks/rect';
 import { findRecord, selectRecords } from '@/services/library/tables';
 import type { Writer } from '@/services/library/writer';
@@ -45,8 +46,12 @@ const rectsOfCard = ({ content }: FoundCard): Rect[] =>
 const coversAmong = (
   siblings: readonly FoundCard[],
   kept: readonly Rect[],
+  storedMasks: readonly MaskShape[],
 ): Rect[] => {
-  const masks = siblings.flatMap(rectsOfCard);
+  const masks = [
+    ...siblings.flatMap(rectsOfCard),
+    ...storedMasks.flatMap(rectsOf),
+  ];
   const drawn = [
     ...kept,
     ...siblings.flatMap(({ content }) => content.picture?.covers ?? []),
@@ -84,17 +89,13 @@ export const placeOnImages = async (
   known: ReadonlyMap<string, string | null>,
 ): Promise<Map<GatheredCard, Fields<'masks'>>> => {
   const siblingsByImage = groupBy(found, (card) => card.imageKey);
-  const nextAfter = async (
-    query: string,
-    id: string,
-  ): Promise<{ next: number }> =>
-    (await tx.all<{ next: number }>(query, [id]))[0] ?? { next: 0 };
-  const positionIn = memoize((deckId: string) =>
-    nextAfter(
+  const positionIn = memoize(async (deckId: string) => {
+    const [free] = await tx.all<{ next: number }>(
       'SELECT ifnull(max(position) + 1, 0) AS next FROM images WHERE deckId = ?',
-      deckId,
-    ),
-  );
+      [deckId],
+    );
+    return free ?? { next: 0 };
+  });
   const images: Fields<'images'>[] = [];
   const masks = new Map<GatheredCard, Fields<'masks'>>();
 
@@ -104,7 +105,12 @@ export const placeOnImages = async (
     await pace.step();
     const deckId = deckIds.get(deckName) ?? '';
     const siblings = siblingsByImage.get(imageKey) ?? [];
-    const earlierId = siblings.map(({ key }) => known.get(key)).find(Boolean);
+    const earlierId = siblings
+      .map(
+        ({ key, exact }) =>
+          known.get(key) ?? known.get(exact?.firstOnImage ?? key),
+      )
+      .find(Boolean);
     const earlier = earlierId
       ? await findRecord(tx, 'images', earlierId)
       : null;
@@ -120,17 +126,14 @@ export const placeOnImages = async (
       }),
       caption: captionAmong(siblings),
     };
-    images.push({
-      ...image,
-      awaitingMasks: false,
-      covers: coversAmong(siblings, image.covers),
-    });
-    const order = joined
-      ? await nextAfter(
-          'SELECT max("order") + 1 AS next FROM masks WHERE imageId = ?',
+    const stored = joined
+      ? await selectRecords(tx, 'masks', 'WHERE imageId = ? ORDER BY "order"', [
           image.id,
-        )
-      : { next: 0 };
+        ])
+      : [];
+    const covers = coversAmong(siblings, image.covers, stored);
+    images.push({ ...image, awaitingMasks: false, covers });
+    let order = (stored.at(-1)?.order ?? -1) + 1;
     for (const card of members) {
       const [first, ...moreRects] = rectsOfCard(card);
       if (!first) continue;
@@ -139,7 +142,7 @@ export const placeOnImages = async (
         moreRects,
         id: newId(),
         imageId: image.id,
-        order: order.next++,
+        order: order++,
       });
     }
   }

@@ -17,6 +17,7 @@ import {
 import type { Mask } from '@/domain/library/records';
 import { localDay } from '@/domain/schedule/day';
 import { effectiveDue } from '@/domain/schedule/examCap';
+import { STEP_PLANS } from '@/domain/schedule/scheduler';
 import type { SqlValue } from '@/services/database/connection';
 import type { DeckSnapshot, ExportedCard } from './deckSnapshot';
 import type { CardMedia } from './exportMedia';
@@ -43,8 +44,9 @@ const exactValues = ({
   masked,
 }: ExportedCard): string =>
   writeExactCard({
-    imageId: masked?.image.id,
+    firstOnImage: masked && questionKey(masked.first),
     reviewDay: question.state === 'review' ? question.uncappedDue : undefined,
+    stepEndsAt: question.state in STEP_PLANS ? question.uncappedDue : undefined,
     intervalDays: question.intervalDays,
     ease: question.ease,
     lastReviewedAt: question.lastReviewedAt,

@@ -17,8 +17,13 @@ export interface ExportedCard {
   question: Question;
   answer: AnswerExtra | undefined;
   history: Review[];
-  /** Undefined for a basic card. `siblings` are all the image's masks. */
-  masked: { image: ImageItem; mask: Mask; siblings: Mask[] } | undefined;
+  /**
+   * Undefined for a basic card. `siblings` are all the image's masks, and
+   * `first` is the first one's question.
+   */
+  masked:
+    | { image: ImageItem; mask: Mask; siblings: Mask[]; first: Question }
+    | undefined;
 }
 
 export interface DeckSnapshot {
@@ -106,14 +111,14 @@ export const snapshotDeck = async (
     loaded.flatMap(({ mask }) => mask ?? []),
     (mask) => mask.imageId,
   );
+  const firstByImage = new Map<string, Question>();
   const cards = loaded.map(({ mask, ...card }) => {
     const image = mask && images.get(mask.imageId);
-    const masked = image && {
-      image,
-      mask,
-      siblings: masksByImage.get(image.id) ?? [],
-    };
-    return { ...card, masked };
+    if (!image) return { ...card, masked: undefined };
+    const first = firstByImage.get(image.id) ?? card.question;
+    firstByImage.set(image.id, first);
+    const siblings = masksByImage.get(image.id) ?? [];
+    return { ...card, masked: { image, mask, siblings, first } };
   });
   const [deletion] = await sql.all<{ at: number | null }>(
     "SELECT max(deletedAt) AS at FROM deletions WHERE kind = 'masks'",
