@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { ImportReport } from '@/domain/apkg/importReport';
 import { openDeviceScratch } from '@/services/database/deviceDatabase';
+import { redrawPicture } from '@/services/images/storePicture';
 import type { Library } from '@/services/library/library';
 import type { ApkgParts } from './apkgParts';
-import { deviceRedraw } from './deviceRedraw';
 import type { ExportReport } from './exportDeck';
 import type { ImportWatcher } from './importPackage';
 import type { Watcher } from './pace';
@@ -31,7 +31,7 @@ export const openAnkiPackages = (library: Library): AnkiPackages => {
   const parts: ApkgParts = {
     library,
     openScratch: openDeviceScratch,
-    redraw: deviceRedraw(library),
+    redraw: (picture, longEdge) => redrawPicture(library, picture, longEdge),
   };
   return {
     choose: async () => {

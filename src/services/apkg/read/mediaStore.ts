@@ -1,4 +1,10 @@
 import type { FieldContent } from '@/domain/apkg/htmlText';
+import {
+  MAX_IMAGE_BYTES,
+  MAX_IMAGE_EDGE,
+  THUMBNAIL_EDGE,
+} from '@/domain/import/limits';
+import { UNFRAMED } from '@/domain/import/pixelPlan';
 import type { StoredPicture } from '@/domain/library/newRecords';
 import type { SideContent } from '@/domain/library/records';
 import { EMPTY_SIDE } from '@/domain/library/sideContent';
@@ -18,21 +24,9 @@ export interface MediaStore {
   shrunk: Set<string>;
 }
 
-const MAX_EDGE = 3000;
-const MAX_BYTES = 15_000_000;
-const THUMBNAIL_EDGE = 480;
 /** A smaller picture is its own thumbnail. */
 const THUMBNAIL_FROM = 1200;
-const SHOWN_AS_THEY_ARE = [
-  'jpg',
-  'png',
-  'gif',
-  'svg',
-  'webp',
-  'avif',
-  'bmp',
-  'ico',
-];
+const SHOWN_AS_THEY_ARE = ['jpg', 'png', 'gif', 'svg', 'webp', 'avif', 'bmp'];
 const SOUND =
   /\.(3gp|aac|aiff?|amr|caf|flac|m4a|mp3|mp4|og[ag]|opus|spx|wav|web[am])$/i;
 const INLINE_PICTURE = /^data:image\/[\w+.-]+;base64,([\w+/]+={0,2})$/;
@@ -68,10 +62,7 @@ export const openMediaStore = (
     longEdge: number,
   ): Promise<Redrawing | null> => {
     try {
-      const copy = await redraw(
-        { ...picture, crop: null, rotation: 0 },
-        longEdge,
-      );
+      const copy = await redraw({ ...picture, ...UNFRAMED }, longEdge);
       written.push(copy.path);
       return copy;
     } catch (error) {
@@ -91,10 +82,11 @@ export const openMediaStore = (
     const longEdge =
       extension === 'svg' ? 0 : Math.max(size.width, size.height);
     const isLarge =
-      longEdge > MAX_EDGE || (longEdge > 0 && bytes.length > MAX_BYTES);
+      longEdge > MAX_IMAGE_EDGE ||
+      (longEdge > 0 && bytes.length > MAX_IMAGE_BYTES);
     const isKept =
       !isLarge && !isTurned && SHOWN_AS_THEY_ARE.includes(extension);
-    const picture = isKept ? original : await copyOf(original, MAX_EDGE);
+    const picture = isKept ? original : await copyOf(original, MAX_IMAGE_EDGE);
     if (!picture) return null;
     if (isLarge) shrunk.add(picture.path);
     const small =

@@ -1,4 +1,5 @@
 import type { Review } from '@/domain/apkg/scheduleFromAnki';
+import { UNFRAMED } from '@/domain/import/pixelPlan';
 import type {
   AnswerExtra,
   Deck,
@@ -72,6 +73,10 @@ export const snapshotDeck = async (
   const images = byId(
     await selectRecords(sql, 'images', 'WHERE deckId = ?', [deckId]),
   );
+  for (const image of images.values()) {
+    // No device can draw a frame into an SVG, so it goes back whole, as it came.
+    if (image.localUri.endsWith('.svg')) Object.assign(image, UNFRAMED);
+  }
   const [order] = await sql.all<{ ids: string }>(
     `SELECT json_group_array(id) AS ids FROM (
        SELECT q.id FROM questions q LEFT JOIN masks m ON m.id = q.maskId
