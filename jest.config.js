@@ -33,6 +33,8 @@ const project = (platform) => {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  // Jest would leave one of two cores idle.
+  maxWorkers: 2,
   testTimeout: 120_000,
   // The query cache keeps five-minute timers after the app is unmounted.
   forceExit: true,

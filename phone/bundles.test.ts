@@ -16,6 +16,8 @@ beforeAll(async () => {
     'ios',
     '-p',
     'android',
+    '--max-workers',
+    '2',
     '--output-dir',
     folder,
   ]);

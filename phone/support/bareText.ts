@@ -5,8 +5,8 @@ const HOLDS_TEXT = /Text$|^TSpan$|^[a-z]+$/;
 
 const printsItself = (type: ts.Type) => {
   const parts = type.isUnion() ? type.types : [type];
-  // A `ReactNode` is passed through; it is checked where it is written.
-  if (parts.some((part) => part.symbol?.name === 'ReactPortal')) return false;
+  // Only `ReactNode` includes a promise. It is checked where it is written.
+  if (parts.some((part) => part.symbol?.name === 'Promise')) return false;
   return parts.some(
     ({ flags }) => flags & (ts.TypeFlags.StringLike | ts.TypeFlags.NumberLike),
   );

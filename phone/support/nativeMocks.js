@@ -49,6 +49,11 @@ jest.mock(
   () => require('./fakeNotifications').nativeChannels,
 );
 
+jest.mock(
+  'expo-notifications/build/NotificationChannelGroupManager',
+  () => ({}),
+);
+
 jest.mock('expo-tracking-transparency/build/ExpoTrackingTransparency', () => ({
   getPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),

@@ -37,6 +37,7 @@ export const useWidgetUpkeep = (): void => {
     return () => {
       stop();
       leaving.remove();
+      writer.cancel();
     };
   }, [library, writer]);
 };

@@ -10,6 +10,7 @@ export interface WidgetWriter {
   noteChange(): void;
   /** Writes now, if anything has changed. */
   flush(): Promise<void>;
+  cancel(): void;
 }
 
 export const createWidgetWriter = (
@@ -36,6 +37,7 @@ export const createWidgetWriter = (
 
   return {
     flush,
+    cancel: () => clearTimeout(timer),
     noteChange: () => {
       isStale = true;
       clearTimeout(timer);
