@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { PillButton } from '@/components/ui/PillButton';
+import { Row } from '@/components/ui/Row';
+import { inputStyle } from '@/components/ui/TextField';
+import { countCharacters } from '@/domain/answers/answerText';
+import { colors } from '@/tokens/colors';
+import { radius, sizes, space } from '@/tokens/scales';
+import { countOf } from '@/utils/countOf';
+import type { AnswerEditing } from '../hooks/useAnswerEditing';
+
+const RESTING_HEIGHT = 88;
+
+interface Props {
+  editing: AnswerEditing;
+  isTyping: boolean;
+}
+
+/** It fills the spare room and scrolls inside, so the caret stays in view. */
+export const AnswerText = ({ editing, isTyping }: Props): ReactElement => {
+  const { text, limit, type, cutToLimit } = editing;
+  const count = countCharacters(text);
+  const isOver = count > limit;
+  return (
+    <View style={styles.section}>
+      <Row spread>
+        <AppText kind="caption" color="textSoft">
+          Text
+        </AppText>
+        <AppText
+          testID="answer-count"
+          kind="caption"
+          color={isOver ? 'danger' : 'textHint'}
+        >
+          {count.toLocaleString()} / {limit.toLocaleString()}
+        </AppText>
+      </Row>
+      <View
+        style={[
+          styles.room,
+          { minHeight: isTyping ? sizes.target : RESTING_HEIGHT },
+        ]}
+      >
+        <TextInput
+          testID="answer-text"
+          aria-label="Answer text"
+          multiline
+          value={text}
+          onChangeText={type}
+          placeholder="Add a note, a reason or a mnemonic"
+          placeholderTextColor={colors.textHint}
+          selectionColor={colors.goldDeep}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
+          // iOS would add spaces around a paste.
+          smartInsertDelete={false}
+          style={[inputStyle, styles.input, isOver && styles.over]}
+        />
+      </View>
+      {isOver ? (
+        <Banner
+          tone="danger"
+          message={`Not saved: ${countOf(count - limit, 'character')} too many.`}
+        >
+          <PillButton
+            label="Cut to fit"
+            tone="danger"
+            size="small"
+            onPress={cutToLimit}
+          />
+        </Banner>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { flexGrow: 1, gap: space.xs },
+  room: { flexGrow: 1 },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    minHeight: 0,
+    paddingTop: space.md,
+    borderRadius: radius.lg,
+    textAlignVertical: 'top',
+  },
+  over: { borderColor: colors.danger },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { PillButton } from '@/components/ui/PillButton';
+import { Row } from '@/components/ui/Row';
+import { openMicrophoneSettings } from '@/services/audio/deviceMicrophone';
+import { showProblem } from '@/state/prompts';
+
+interface Props {
+  /** Left out once the system will not ask any more. */
+  onAskAgain: (() => Promise<void>) | undefined;
+}
+
+export const MicrophoneHint = ({ onAskAgain }: Props): ReactElement => {
+  const place = openMicrophoneSettings ? 'Settings' : 'this site’s settings';
+  const ways = [
+    ['Ask again', onAskAgain],
+    ['Open settings', openMicrophoneSettings],
+  ] as const;
+  return (
+    <>
+      <Banner message={`The microphone is off. Allow it in ${place} to record.`} />
+      <Row>
+        {ways.map(([label, act]) =>
+          act ? (
+            <PillButton
+              key={label}
+              label={label}
+              tone="quiet"
+              size="small"
+              onPress={() => act().catch(showProblem)}
+              style={{ flex: 1 }}
+            />
+          ) : null,
+        )}
+      </Row>
+    </>
+  );
+};

@@ -1,0 +1,79 @@
+import { useScreenAwake } from '@/hooks/useScreenAwake';
+import Mic from 'lucide-react-native/icons/mic';
+import Pause from 'lucide-react-native/icons/pause';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { barsAcross, Waveform } from '@/components/answer/Waveform';
+import { AppText } from '@/components/ui/AppText';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Row } from '@/components/ui/Row';
+import { clockTime } from '@/domain/answers/waveform';
+import { MAX_TAKE_MS, type TakeProgress } from '@/services/audio/take';
+
+const PHASES = { recording: 'Recording', paused: 'Paused', ending: 'Saving' };
+
+interface Props {
+  take: TakeProgress;
+  onTogglePause: () => void;
+}
+
+/** The live level, running in from the right, and the time so far. */
+export const TakeMeter = ({
+  take: { phase, ms, levels },
+  onTogglePause,
+}: Props): ReactElement => {
+  // The screen locking by itself would end the take.
+  useScreenAwake();
+  const [count, setCount] = useState(0);
+  const bars = Array.from(
+    { length: count },
+    (_, bar) => levels[levels.length - count + bar] ?? 0,
+  );
+  const isPaused = phase === 'paused';
+  return (
+    <Row>
+      <RoundButton
+        icon={isPaused ? Mic : Pause}
+        label={isPaused ? 'Resume recording' : 'Pause recording'}
+        color="danger"
+        fill="dangerFill"
+        disabled={phase === 'ending'}
+        onPress={onTogglePause}
+      />
+      <View
+        testID="level-meter"
+        onLayout={({ nativeEvent }) =>
+          setCount(barsAcross(nativeEvent.layout.width))
+        }
+        style={styles.meter}
+      >
+        <Waveform bars={bars} lit={phase === 'recording' ? count : 0} />
+      </View>
+      <View style={styles.readout}>
+        <AppText
+          role="timer"
+          kind="small"
+          color="textSoft"
+          maxFontSizeMultiplier={1.4}
+          style={styles.time}
+        >
+          {clockTime(ms)} / {clockTime(MAX_TAKE_MS)}
+        </AppText>
+        <AppText
+          aria-live="polite"
+          kind="actionSmall"
+          color={phase === 'recording' ? 'danger' : 'textSoft'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {PHASES[phase]}
+        </AppText>
+      </View>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  meter: { flex: 1, overflow: 'hidden' },
+  readout: { minWidth: 72, alignItems: 'flex-end' },
+  time: { fontVariant: ['tabular-nums'] },
+});
