@@ -1,4 +1,4 @@
-import { useScreenAwake } from '@/hooks/useScreenAwake';
+import { useKeepAwake } from 'expo-keep-awake';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import { type ReactElement, useState } from 'react';
@@ -23,7 +23,7 @@ export const TakeMeter = ({
   onTogglePause,
 }: Props): ReactElement => {
   // The screen locking by itself would end the take.
-  useScreenAwake();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [count, setCount] = useState(0);
   const bars = Array.from(
     { length: count },

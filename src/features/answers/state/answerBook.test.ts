@@ -1,0 +1,250 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import {
+  addImage,
+  moveImage,
+  removeImage,
+  removeRecording,
+  setRecording,
+} from '@/domain/answers/answerEdits';
+import { sideMedia } from '@/domain/library/sideContent';
+import { EMPTY_DRAFT } from '@/domain/masks/draft';
+import { deleteRecord } from '@/services/library/commands/decks';
+import {
+  dropAbandonedAnswers,
+  storeDraft,
+} from '@/services/library/commands/drafts';
+import { saveMasks } from '@/services/library/commands/saveMasks';
+import { loadAnswerSheet } from '@/services/library/queries/answers';
+import { selectRecords } from '@/services/library/tables';
+import { addSampleDeck } from '@/testing/sampleDeck';
+import { dumpTables, openTestLibrary } from '@/testing/testLibrary';
+import { openAnswerBook } from './answerBook';
+
+const UNSAVED = 'unsaved-mask';
+const DRAFT = {
+  masks: {
+    [UNSAVED]: { id: UNSAVED, x: 0, y: 0, w: 1, h: 1, order: 9, moreRects: [] },
+  },
+};
+
+/** A deck with one saved mask and one that is only drafted. */
+const setUp = async () => {
+  const library = await openTestLibrary();
+  const deck = await addSampleDeck(library, { questions: 1 });
+  const [[imageId], [savedId]] = [deck.imageIds, deck.questionIds];
+  await storeDraft(library, imageId, DRAFT);
+  const read = (id = savedId, from = library) =>
+    from.read((sql) => loadAnswerSheet(sql, id, imageId));
+  const book = openAnswerBook(library, await read());
+  return { library, deckId: deck.deckId, imageId, savedId, read, book };
+};
+
+const newFile = async (library, extension) => {
+  const path = library.newMediaPath(extension);
+  await library.files.write(path, Uint8Array.of(1));
+  return path;
+};
+
+const newPicture = async (library) =>
+  addImage({
+    localUri: await newFile(library, 'png'),
+    thumbnailUri: await newFile(library, 'png'),
+  });
+
+const newTake = async (library) =>
+  setRecording({
+    audioUri: await newFile(library, 'm4a'),
+    audioMs: 1000,
+    audioPeaks: [1],
+  });
+
+const ODD_TEXTS = [
+  '  a\u00a0b\u2009c\u200b\t ',
+  'one\r\ntwo\rthree\n\n',
+  '\ufeffstarts with a byte order mark',
+  '👩🏽‍🔬 🇩🇪 e\u0301',
+  '\u202bשלום\u202c مرحبا',
+  'half \ud83d and \ude00',
+  'before\0after',
+  '<b>a < b</b> &amp; {{c1::x}} "\\',
+  'null',
+  '007',
+  'media/not-a-file.png',
+];
+
+it('gives text back exactly as typed, also through Save', async () => {
+  for (const text of ODD_TEXTS) {
+    const { library, imageId, savedId, read, book } = await setUp();
+    const texts = async () =>
+      Object.values((await read()).answers).map((answer) => answer.text);
+    book.setText(savedId, text);
+    book.setText(UNSAVED, text);
+    await book.close();
+    expect(await texts()).toEqual([text, text]);
+    await saveMasks(library, imageId, DRAFT);
+    expect(await texts()).toEqual([text, text]);
+  }
+});
+
+it('changes nothing but answers, least of all the question', async () => {
+  const { library, savedId, book } = await setUp();
+  const before = await dumpTables(library);
+  library.clock.now += 60_000;
+  for (const id of [savedId, UNSAVED]) {
+    book.setText(id, 'note');
+    book.edit(id, await newPicture(library));
+    book.edit(id, await newTake(library));
+  }
+  await book.close();
+  expect(await dumpTables(library)).toEqual({
+    ...before,
+    answerExtras: [expect.objectContaining({ id: savedId })],
+    draftAnswers: [expect.objectContaining({ maskId: UNSAVED })],
+  });
+});
+
+it('keeps a replaced take for undo until it closes, and undo spares the text', async () => {
+  const { library, savedId, read, book } = await setUp();
+  const [first, second] = [await newTake(library), await newTake(library)];
+  book.edit(savedId, first);
+  book.edit(savedId, second);
+  book.setText(savedId, 'typed later');
+  await book.save();
+  book.undo(savedId);
+  await book.close();
+  expect((await read()).answers[savedId]).toMatchObject({
+    ...first(),
+    text: 'typed later',
+  });
+  expect([...library.disk.keys()].filter((path) => /m4a/.test(path))).toEqual([
+    first().audioUri,
+  ]);
+});
+
+it('shows a failed write and stores it at the next try', async () => {
+  const { library, savedId, read, book } = await setUp();
+  await library.connection.exec('PRAGMA query_only = 1');
+  book.setText(savedId, 'kept');
+  expect(await book.save()).toBe(false);
+  expect(book.state.getState().failure).not.toBeNull();
+  await library.connection.exec('PRAGMA query_only = 0');
+  expect(await book.save()).toBe(true);
+  expect(book.state.getState().failure).toBeNull();
+  expect((await read()).answers[savedId].text).toBe('kept');
+});
+
+it('does not bring back a question deleted meanwhile', async () => {
+  const { library, savedId, book } = await setUp();
+  await library.write((tx) => tx.remove('masks', [savedId]));
+  book.setText(savedId, 'late');
+  expect(await book.save()).toBe(false);
+  expect(await dumpTables(library)).toMatchObject({
+    answerExtras: [],
+    draftAnswers: [],
+  });
+});
+
+const namedFiles = (library) =>
+  library.read(async (sql) => {
+    const drafts = await sql.all('SELECT content FROM draftAnswers');
+    const sides = [
+      ...(await selectRecords(sql, 'answerExtras')),
+      ...drafts.map(({ content }) => JSON.parse(content)),
+    ];
+    const images = await selectRecords(sql, 'images');
+    return new Set([
+      ...sides.flatMap(sideMedia),
+      ...images.flatMap((image) => [image.localUri, image.thumbnailUri]),
+    ]);
+  });
+
+/** From the given step on, nothing reaches the database or the disk. */
+const openDoomed = ({ connection, disk }, steps) => {
+  let left = steps;
+  const mortal =
+    (act) =>
+    (...args) => {
+      left -= 1;
+      if (left < 0) throw new Error('Killed');
+      return act(...args);
+    };
+  return openTestLibrary({
+    connection: {
+      ...connection,
+      run: mortal(connection.run),
+      exec: mortal(connection.exec),
+    },
+    disk: {
+      get: (path) => disk.get(path),
+      keys: () => disk.keys(),
+      set: mortal((path, bytes) => disk.set(path, bytes)),
+      delete: mortal((path) => disk.delete(path)),
+    },
+  });
+};
+
+const EDITS = {
+  add: async ({ book, library }, id) => book.edit(id, await newPicture(library)),
+  record: async ({ book, library }, id) => book.edit(id, await newTake(library)),
+  move: ({ book }, id) => book.edit(id, moveImage(0, 1)),
+  remove: ({ book }, id) => book.edit(id, removeImage(0)),
+  silence: ({ book }, id) => book.edit(id, removeRecording),
+  undo: ({ book }, id) => book.undo(id),
+};
+
+const ENDINGS = {
+  nothing: () => undefined,
+  save: ({ library, imageId }) => saveMasks(library, imageId, DRAFT),
+  discard: async ({ library, imageId }) => {
+    await storeDraft(library, imageId, EMPTY_DRAFT);
+    await dropAbandonedAnswers(library);
+  },
+  mask: ({ library, imageId, savedId }) =>
+    saveMasks(library, imageId, { masks: { [savedId]: null } }),
+  image: ({ library, imageId }) => deleteRecord(library, 'images', imageId),
+  deck: ({ library, deckId }) => deleteRecord(library, 'decks', deckId),
+};
+
+it('leaves no row without its file and no orphan, wherever it is killed', () => {
+  const visit = fc.record({
+    edits: fc.array(
+      fc.tuple(fc.constantFrom(...Object.keys(EDITS)), fc.boolean()),
+      { minLength: 3, maxLength: 10 },
+    ),
+    ending: fc.constantFrom(...Object.keys(ENDINGS)),
+  });
+  return fc.assert(
+    fc.asyncProperty(
+      fc.array(visit, { minLength: 1, maxLength: 3 }),
+      fc.option(fc.integer({ min: 2, max: 90 }), { freq: 4 }),
+      async (visits, killedAt) => {
+        const start = await setUp();
+        const { connection, disk } = start.library;
+        const library = await openDoomed(start.library, killedAt ?? Infinity);
+        const live = async () => {
+          for (const { edits, ending } of visits) {
+            const sheet = await start.read(start.savedId, library);
+            if (!sheet) return;
+            const book = openAnswerBook(library, sheet);
+            const world = { ...start, library, book };
+            for (const [name, isSaved] of edits) {
+              await EDITS[name](world, sheet.ids.at(isSaved ? 0 : -1));
+              await book.save();
+            }
+            await book.close();
+            await ENDINGS[ending](world);
+          }
+        };
+        await live().catch((error) => expect(error.message).toBe('Killed'));
+        await connection.exec('ROLLBACK').catch(() => undefined);
+
+        const restarted = await openTestLibrary({ connection, disk });
+        if (killedAt !== null) await restarted.sweepMedia();
+        expect(new Set(disk.keys())).toEqual(await namedFiles(restarted));
+        await connection.close();
+      },
+    ),
+    { numRuns: 150 },
+  );
+}, 60_000);
