@@ -59,31 +59,10 @@ jest.mock('expo-tracking-transparency/build/ExpoTrackingTransparency', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
 }));
 
-// Players and recorders that load and do nothing.
-jest.mock('expo-audio/build/AudioModule', () => {
-  class Silent extends globalThis.expo.SharedObject {
-    paused = true;
-    currentStatus = {};
-    play() {}
-    pause() {}
-    remove() {}
-    release() {}
-    replace() {}
-    setPlaybackRate() {}
-    getStatus = () => ({});
-    async seekTo() {}
-    async prepareToRecordAsync() {}
-  }
-  const granted = async () => ({ granted: true, status: 'granted' });
-  return {
-    AudioPlayer: Silent,
-    AudioRecorder: Silent,
-    AudioPlaylist: Silent,
-    setAudioModeAsync: async () => undefined,
-    getRecordingPermissionsAsync: granted,
-    requestRecordingPermissionsAsync: granted,
-  };
-});
+jest.mock(
+  'expo-audio/build/AudioModule',
+  () => require('./fakeAudio').nativeAudio,
+);
 
 // jest-expo poses as Expo Go, in which the app never runs.
 jest.mock('expo/src/environment/ExpoGo', () => ({

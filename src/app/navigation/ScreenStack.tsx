@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AnswerEditorScreen } from '@/features/answers/screens/AnswerEditorScreen';
 import { CramScreen } from '@/features/cram/screens/CramScreen';
 import { CramSetupScreen } from '@/features/cram/screens/CramSetupScreen';
 import { DeckDetailScreen } from '@/features/decks/screens/DeckDetailScreen';
@@ -43,6 +44,12 @@ export const ScreenStack = (): ReactElement => (
         component={MaskEditorScreen}
         // A swipe that starts at the edge is a stroke, not a way back.
         options={{ gestureEnabled: false, fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="AnswerEditor"
+        component={AnswerEditorScreen}
+        // A drag along the waveform seeks.
+        options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="CramSetup" component={CramSetupScreen} />
       <Stack.Screen

@@ -21,14 +21,30 @@ export const Thumbnail = ({
   style,
   ...rest
 }: Props): ReactElement => (
-  <Tappable aria-label={label} aria-pressed={isChosen} accessibilityState={{ selected: isChosen }} style={[styles.tile, isChosen !== undefined && styles.choice, isChosen && styles.chosen, style]} {...rest}>
+  <Tappable
+    aria-label={label}
+    aria-pressed={isChosen}
+    accessibilityState={{ selected: isChosen }}
+    style={[
+      styles.tile,
+      isChosen !== undefined && styles.choice,
+      isChosen && styles.chosen,
+      style,
+    ]}
+    {...rest}
+  >
     <StoredImage path={path} contentFit="contain" style={styles.picture} />
   </Tappable>
 );
 
 const styles = StyleSheet.create({
   tile: { width: THUMBNAIL_SIDE, height: THUMBNAIL_SIDE },
-  choice: { padding: 2, borderWidth: 2, borderRadius: radius.lg, borderColor: colors.clear },
+  choice: {
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: radius.lg,
+    borderColor: colors.clear,
+  },
   chosen: { borderColor: colors.gold },
   picture: { flex: 1, borderRadius: radius.md },
 });

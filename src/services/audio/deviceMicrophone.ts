@@ -19,7 +19,10 @@ const SESSION_SETTLES_MS = 150;
 
 const AAC =
   Platform.OS === 'ios'
-    ? { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH }
+    ? {
+        outputFormat: IOSOutputFormat.MPEG4AAC,
+        audioQuality: AudioQuality.HIGH,
+      }
     : { outputFormat: 'mpeg4', audioEncoder: 'aac' };
 
 const accessOf = (answer: PermissionResponse): MicrophoneAccess => {

@@ -48,8 +48,16 @@ export const AnswerFooter = ({ editing, isTyping }: Props): ReactElement => {
   return (
     <>
       {failure ? (
-        <Banner tone="danger" message={`Not saved. ${describeProblem(failure.error)}`}>
-          <PillButton label="Retry" tone="danger" size="small" onPress={book.save} />
+        <Banner
+          tone="danger"
+          message={`Not saved. ${describeProblem(failure.error)}`}
+        >
+          <PillButton
+            label="Retry"
+            tone="danger"
+            size="small"
+            onPress={book.save}
+          />
         </Banner>
       ) : null}
       {isTyping ? null : <VoiceNote editing={editing} />}
@@ -82,7 +90,12 @@ export const AnswerFooter = ({ editing, isTyping }: Props): ReactElement => {
             style={styles.button}
           />
         )}
-        <PillButton label="Done" size={size} onPress={leave} style={styles.button} />
+        <PillButton
+          label="Done"
+          size={size}
+          onPress={leave}
+          style={styles.button}
+        />
       </Row>
     </>
   );

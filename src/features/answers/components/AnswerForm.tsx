@@ -66,11 +66,24 @@ export const AnswerForm = ({ sheet, deckId, firstId }: Props): ReactElement => {
       scrolls={false}
       footer={<AnswerFooter editing={editing} isTyping={isTyping} />}
       header={
-        <TopBar title="Answer" subtitle={`${place}Shown after Reveal`} onBack={leave}>
+        <TopBar
+          title="Answer"
+          subtitle={`${place}Shown after Reveal`}
+          onBack={leave}
+        >
           {isTyping ? (
-            <RoundButton icon={KeyboardOff} label="Hide keyboard" onPress={Keyboard.dismiss} />
+            <RoundButton
+              icon={KeyboardOff}
+              label="Hide keyboard"
+              onPress={Keyboard.dismiss}
+            />
           ) : (
-            <RoundButton icon={Undo} label="Undo" disabled={!canUndo} onPress={() => book.undo(id)} />
+            <RoundButton
+              icon={Undo}
+              label="Undo"
+              disabled={!canUndo}
+              onPress={() => book.undo(id)}
+            />
           )}
         </TopBar>
       }

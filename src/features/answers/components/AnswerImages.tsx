@@ -93,7 +93,9 @@ export const AnswerImages = ({
               label={`Image ${index + 1} of ${imageUris.length}`}
               isChosen={index === chosen}
               onPress={() =>
-                setChosenPath(index === chosen ? null : (imageUris[index] ?? ''))
+                setChosenPath(
+                  index === chosen ? null : (imageUris[index] ?? ''),
+                )
               }
             />
           ))}

@@ -93,9 +93,15 @@ export const ClipPicker = ({
       onClose={onClose}
       footer={image ? footer : null}
     >
-      {image ? <ClipStage key={image.id} image={image} onDraw={setBox} /> : null}
+      {image ? (
+        <ClipStage key={image.id} image={image} onDraw={setBox} />
+      ) : null}
       {error && !image ? (
-        <Failure title="The images did not load" error={error} onAction={refetch} />
+        <Failure
+          title="The images did not load"
+          error={error}
+          onAction={refetch}
+        />
       ) : null}
       {data && !image ? (
         <Notice

@@ -52,7 +52,10 @@ export const CloseUp = memo(({ asked, id, height }: Props) => {
     if (asked.kind === 'basic') return <Front front={asked.front} />;
     const own = asked.masks.find((mask) => mask.id === id);
     if (!own || width === 0) return null;
-    const { crop, size } = closeUp(asked.image, rectsOf(own), { width, height });
+    const { crop, size } = closeUp(asked.image, rectsOf(own), {
+      width,
+      height,
+    });
     // The neighbours stay hidden: Study may be about to ask them.
     const masks = asked.masks.map((mask) => ({
       id: mask.id,

@@ -18,7 +18,9 @@ export const MicrophoneHint = ({ onAskAgain }: Props): ReactElement => {
   ] as const;
   return (
     <>
-      <Banner message={`The microphone is off. Allow it in ${place} to record.`} />
+      <Banner
+        message={`The microphone is off. Allow it in ${place} to record.`}
+      />
       <Row>
         {ways.map(([label, act]) =>
           act ? (

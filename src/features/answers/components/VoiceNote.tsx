@@ -30,7 +30,12 @@ export const VoiceNote = ({ editing }: Props): ReactElement | null => {
         tone="danger"
         message={`The recording is not saved. ${describeProblem(take.error)}`}
       >
-        <PillButton label="Retry" tone="danger" size="small" onPress={take.retry} />
+        <PillButton
+          label="Retry"
+          tone="danger"
+          size="small"
+          onPress={take.retry}
+        />
       </Banner>
     );
   }

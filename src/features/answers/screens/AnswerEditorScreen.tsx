@@ -30,7 +30,11 @@ export const AnswerEditorScreen = ({
   return (
     <Page header={<TopBar title="Answer" onBack={navigation.goBack} />}>
       {error ? (
-        <Failure title="The answer did not load" error={error} onAction={refetch} />
+        <Failure
+          title="The answer did not load"
+          error={error}
+          onAction={refetch}
+        />
       ) : null}
       {data === null ? (
         <Notice icon={FileX} title="This question has been deleted">

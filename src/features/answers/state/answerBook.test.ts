@@ -185,8 +185,10 @@ const openDoomed = ({ connection, disk }, steps) => {
 };
 
 const EDITS = {
-  add: async ({ book, library }, id) => book.edit(id, await newPicture(library)),
-  record: async ({ book, library }, id) => book.edit(id, await newTake(library)),
+  add: async ({ book, library }, id) =>
+    book.edit(id, await newPicture(library)),
+  record: async ({ book, library }, id) =>
+    book.edit(id, await newTake(library)),
   move: ({ book }, id) => book.edit(id, moveImage(0, 1)),
   remove: ({ book }, id) => book.edit(id, removeImage(0)),
   silence: ({ book }, id) => book.edit(id, removeRecording),

@@ -75,7 +75,8 @@ export const createVoiceRecorder = (library: Library): VoiceRecorder => {
     };
     const audioUri = library.newMediaPath(file.extension);
     try {
-      if (ms >= SHORTEST_TAKE_MS) await library.files.copyIn(audioUri, file.url);
+      if (ms >= SHORTEST_TAKE_MS)
+        await library.files.copyIn(audioUri, file.url);
     } catch (error) {
       const retry = (): void => {
         show({ phase: 'ending', ms, levels: peaks });

@@ -1,0 +1,123 @@
+import { addSampleDeck } from '@/testing/sampleDeck';
+import {
+  openAnswerEditor,
+  reveal,
+  watchAudio,
+  withMicrophone,
+} from './support/answers';
+import { expect, test } from './support/test';
+
+test.use(withMicrophone());
+
+const oneQuestion = (library) => addSampleDeck(library, { questions: 1 });
+
+const recordings = async (app) =>
+  [...(await app.media())].filter(([path]) => !path.endsWith('.png'));
+
+test('check 9: text and a 10-second recording show and play on reveal', async ({
+  app,
+  page,
+}) => {
+  const audio = await watchAudio(page);
+  await app.seed(oneQuestion);
+  await openAnswerEditor(app);
+  await page.getByTestId('answer-text').fill('Warmed by the sun');
+  await app.tap('Record');
+  await expect(page.getByRole('timer')).toHaveText(/^0:02/);
+  await app.tap('Pause recording');
+  await app.checkScreen('answer-paused');
+  await app.tap('Resume recording');
+  await expect(page.getByRole('timer')).toHaveText(/^0:1\d/);
+  await app.tap('Stop');
+  await expect(app.button('Record again')).toBeVisible();
+  await app.checkScreen('answer-recorded');
+  await app.tap('Done');
+  await expect(app.button('Good')).toBeVisible();
+  expect(await audio.sounding()).toEqual([]);
+
+  await app.open();
+  await reveal(app);
+  await expect(app.text('Warmed by the sun')).toBeVisible();
+  await expect
+    .poll(async () => (await audio.sounding())[0]?.currentTime)
+    .toBeGreaterThan(0.5);
+
+  const [[, bytes]] = await recordings(app);
+  const heard = await page.evaluate(async (base64) => {
+    const context = new OfflineAudioContext(1, 1, 8000);
+    const sound = await context.decodeAudioData(
+      Uint8Array.fromBase64(base64).buffer,
+    );
+    const peak = sound.getChannelData(0).reduce((a, b) => Math.max(a, b));
+    return { seconds: sound.duration, peak };
+  }, bytes.toString('base64'));
+  const [row] = await app.rows('SELECT audioMs, audioPeaks FROM answerExtras');
+  expect(heard.peak).toBeGreaterThan(0.01);
+  expect(row.audioMs).toBeGreaterThanOrEqual(10_000);
+  expect(Math.abs(heard.seconds - row.audioMs / 1000)).toBeLessThan(1.5);
+  expect(new Set(JSON.parse(row.audioPeaks)).size).toBeGreaterThan(1);
+});
+
+test('fifty takes, each played and replaced, leak no player, stream or file', async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  const audio = await watchAudio(page);
+  await app.seed(oneQuestion);
+  await openAnswerEditor(app);
+  // Driven from inside the page, where waiting for a button costs no time.
+  await page.getByTestId('answer-editor').evaluate(async (editor) => {
+    const until = async (find) => {
+      while (!find()) await new Promise(requestAnimationFrame);
+      return find();
+    };
+    const press = async (name) => {
+      const button = await until(() =>
+        [...editor.querySelectorAll('button:enabled')].find((one) =>
+          (one.ariaLabel ?? one.textContent).startsWith(name),
+        ),
+      );
+      button.click();
+    };
+    for (let take = 0; take < 50; take += 1) {
+      await press('Record');
+      await press('Stop');
+      await until(() => window.players.length > take);
+      await press('Play');
+      await until(() => window.players[take].currentTime > 0);
+    }
+  });
+  expect(await audio.loaded()).toHaveLength(1);
+  expect(await audio.liveStreams()).toBe(0);
+  await app.tap('Done');
+  await app.tap('End');
+  await expect.poll(audio.loaded).toEqual([]);
+  const [{ audioUri }] = await app.rows('SELECT audioUri FROM answerExtras');
+  await expect(async () =>
+    expect((await recordings(app)).map(([path]) => path)).toEqual([audioUri]),
+  ).toPass();
+});
+
+test('Record waits for the microphone to be allowed, and Done keeps a take under way', async ({
+  app,
+  page,
+  context,
+}) => {
+  const audio = await watchAudio(page);
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await app.seed(oneQuestion);
+  await openAnswerEditor(app);
+  await expect(app.button('Record')).toBeDisabled();
+  await expect(app.text('The microphone is off')).toBeVisible();
+  await app.checkScreen('answer-denied');
+
+  await context.grantPermissions(['microphone']);
+  await app.tap('Record');
+  await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9]/);
+  await app.tap('Done');
+  await expect(page.getByTestId('answer-editor')).toHaveCount(0);
+  await expect(app.button('Play')).toBeVisible();
+  expect(await audio.liveStreams()).toBe(0);
+});
