@@ -9,15 +9,15 @@ import { AnswerEditorScreen } from '@/features/answers/screens/AnswerEditorScree
 import { findRecord } from '@/services/library/tables';
 import { usePrompts } from '@/state/prompts';
 import { ServicesContext } from '@/state/services';
-import { addSampleDeck } from '@/testing/sampleDeck';
-import { openTestLibrary } from '@/testing/testLibrary';
+import { addSampleDeck, type SampleDeck } from '@/testing/sampleDeck';
+import { openTestLibrary, type TestLibrary } from '@/testing/testLibrary';
 import { audio, resetAudio } from './support/fakeAudio';
 
 const Stack = createNativeStackNavigator();
 const appListeners = new Set();
-let library;
-let deck;
-let takeUrls;
+let library: TestLibrary;
+let deck: SampleDeck;
+let takeUrls: string[];
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const button = (name) => screen.getByRole('button', { name });
