@@ -18,7 +18,6 @@ import { space } from '@/tokens/scales';
 import { useAnswerEditing } from '../hooks/useAnswerEditing';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { AnswerFooter } from './AnswerFooter';
-import { AnswerImages } from './AnswerImages';
 import { AnswerText } from './AnswerText';
 import { CloseUp } from './CloseUp';
 
@@ -33,7 +32,7 @@ interface Props {
   firstId: string;
 }
 
-export const AnswerForm = ({ sheet, deckId, firstId }: Props): ReactElement => {
+export const AnswerForm = ({ sheet, firstId }: Props): ReactElement => {
   const editing = useAnswerEditing(sheet, firstId);
   const { id, book, step, leave } = editing;
   const { ids, asked } = sheet;
@@ -95,15 +94,6 @@ export const AnswerForm = ({ sheet, deckId, firstId }: Props): ReactElement => {
       >
         {isTyping && height / fontScale < ROOMY_HEIGHT ? null : asking}
         <AnswerText editing={editing} isTyping={isTyping} />
-        {isTyping ? null : (
-          <AnswerImages
-            key={id}
-            editing={editing}
-            deckId={deckId}
-            image={asked.kind === 'masks' ? asked.image : null}
-            onTools={() => scroller.current?.scrollToEnd()}
-          />
-        )}
       </ScrollView>
     </Page>
   );
