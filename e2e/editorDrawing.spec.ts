@@ -124,10 +124,7 @@ test('found labels are accepted one by one or all at once, and tapped away', asy
 }) => {
   const editor = await openEditor(app);
   await app.tap('Find labels');
-  const found = Number.parseInt(
-    await app.text(/^\d+ labels/).textContent(),
-    10,
-  );
+  const found = await editor.foundCount();
   await editor.expectCount(0);
   await editor.swipe(SUN);
   await expect(app.text(`${found - 1} labels`)).toBeVisible();

@@ -33,6 +33,9 @@ export const driveEditor = (app: App) => {
       await app.tap(tool);
     },
     expectCount,
+    /** How many suggestions are open, once "Find labels" has finished. */
+    foundCount: async () =>
+      Number.parseInt(await app.text(/^\d+ labels/).textContent(), 10),
     size: () => canvas.boundingBox(),
     /** The unsaved masks as stored, once they are `count`. */
     masks: async (count: number) => {

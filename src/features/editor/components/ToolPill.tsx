@@ -15,12 +15,7 @@ interface Props {
 export const ToolPill = ({ lead, children }: Props): ReactElement => (
   <Row role="toolbar" aria-label="Mask tools" style={styles.pill}>
     {typeof lead === 'string' ? (
-      <AppText
-        kind="actionSmall"
-        numberOfLines={2}
-        aria-live="polite"
-        style={styles.words}
-      >
+      <AppText kind="actionSmall" aria-live="polite" style={styles.words}>
         {lead}
       </AppText>
     ) : (
