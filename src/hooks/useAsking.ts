@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { startTransition, useEffect, useState } from 'react';
-import type { Asking } from '@/components/question/asking';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { type Asking, PAINT_FIRST_MS } from '@/components/question/asking';
 import type { AskedCard } from '@/domain/study/askedCard';
 import { loadAskedCards } from '@/services/library/queries/studyCards';
 import { usePreferences } from '@/state/preferences';
@@ -19,25 +19,30 @@ const useLoadedCards = (ids: string[]): Loaded & { retry: () => void } => {
   const [loaded, setLoaded] = useState<Loaded>({ cards: {} });
   const [tries, setTries] = useState(0);
   const request = JSON.stringify({ ids, tries });
+  const hasFirst = useEffectEvent(() => (ids[0] ?? '') in loaded.cards);
   useEffect(() => {
     let isWanted = true;
+    let timer: ReturnType<typeof setTimeout> | undefined;
     const load = async (): Promise<void> => {
       try {
         const cards = await library.read((sql) =>
           loadAskedCards(sql, JSON.parse(request).ids),
         );
-        if (!isWanted) return;
-        startTransition(() =>
-          setLoaded((known) => replaceEqualDeep(known, { cards })),
-        );
+        if (isWanted) setLoaded((known) => replaceEqualDeep(known, { cards }));
       } catch (error) {
         if (isWanted) setLoaded({ cards: {}, error });
       }
     };
-    void load();
-    const stop = library.subscribe((kinds) => kinds.size > 0 && void load());
+    const loadSoon = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(load, PAINT_FIRST_MS);
+    };
+    if (hasFirst()) loadSoon();
+    else void load();
+    const stop = library.subscribe((kinds) => kinds.size > 0 && loadSoon());
     return () => {
       isWanted = false;
+      clearTimeout(timer);
       stop();
     };
   }, [library, request]);

@@ -1,11 +1,11 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AnswerPanel } from '@/components/answer/AnswerPanel';
 import { usePreparedAnswer } from '@/components/answer/usePreparedAnswer';
 import { hasContent } from '@/domain/library/sideContent';
 import type { AskedCard } from '@/domain/study/askedCard';
 import { space } from '@/tokens/scales';
-import type { Asking } from './asking';
+import { type Asking, PAINT_FIRST_MS } from './asking';
 import { BasicFace } from './BasicFace';
 import { ExtrasSlot } from './ExtrasSlot';
 import { PictureFace } from './PictureFace';
@@ -26,9 +26,13 @@ export const CardStack = ({
   hideOthers,
   onSwipe,
 }: Props): ReactElement => {
-  const { card, turn, isMuted, isActive } = asking;
+  const { card, nextCard, turn, isMuted, isActive } = asking;
   usePreparedAnswer(card?.answer ?? null);
-  const ahead = useDeferredValue(asking.nextCard);
+  const [ahead, setAhead] = useState<AskedCard>();
+  useEffect(() => {
+    const timer = setTimeout(setAhead, PAINT_FIRST_MS, nextCard);
+    return () => clearTimeout(timer);
+  }, [nextCard]);
   const isAheadOwn = ahead?.picture && ahead.question.id !== card?.question.id;
 
   const layer = ({ question, picture, answer }: AskedCard): ReactElement => {

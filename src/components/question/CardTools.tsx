@@ -3,12 +3,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { PillButton } from '@/components/ui/PillButton';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Row';
 import { sizes, space } from '@/tokens/scales';
+import { useTextScale } from './useTextScale';
 
 interface Props {
   hideOthers: boolean;
@@ -20,7 +21,7 @@ interface Props {
 }
 
 // Past this the words would wrap, and a taller row would move the image.
-const LARGEST_WORDED_SCALE = 1.15;
+const LARGEST_WORDED_SCALE = 1.05;
 
 export const CardTools = ({
   hideOthers,
@@ -29,7 +30,8 @@ export const CardTools = ({
   onHideOthers,
   onEditAnswer,
 }: Props): ReactElement => {
-  const hasWords = useWindowDimensions().fontScale <= LARGEST_WORDED_SCALE;
+  const { scale, probe } = useTextScale();
+  const hasWords = scale <= LARGEST_WORDED_SCALE;
   const hide = {
     label: 'Hide others',
     icon: hideOthers ? EyeOff : Eye,
@@ -44,6 +46,7 @@ export const CardTools = ({
   };
   return (
     <Row style={styles.tools}>
+      {probe}
       <RoundButton
         icon={Undo2}
         label="Undo"

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph, type LucideIcon } from '@/components/ui/Glyph';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors } from '@/tokens/colors';
-import { radius, sizes, space } from '@/tokens/scales';
-import { textStyles } from '@/tokens/type';
+import { radius, space } from '@/tokens/scales';
 
 export interface DockAction {
   label: string;
@@ -26,9 +25,6 @@ interface Props extends DockAction {
   disabled: boolean;
 }
 
-const TWO_LINES = textStyles.action.lineHeight + textStyles.small.lineHeight;
-
-/** All have one height, so that changing them never resizes the card. */
 export const DockButton = ({
   label,
   icon,
@@ -39,22 +35,12 @@ export const DockButton = ({
   disabled,
   onPress,
 }: Props): ReactElement => {
-  const fontScale = Math.min(2, useWindowDimensions().fontScale);
-  const minHeight = Math.max(
-    sizes.mainControl,
-    TWO_LINES * fontScale + space.lg,
-  );
   const color = isMain ? 'onGold' : 'text';
   return (
     <Tappable
       aria-label={[label, detail, remark?.words].filter(Boolean).join(', ')}
       disabled={disabled}
-      style={[
-        styles.button,
-        isMain && styles.main,
-        isRound && styles.round,
-        { minHeight },
-      ]}
+      style={[styles.button, isMain && styles.main, isRound && styles.round]}
       onPress={onPress}
     >
       <Row style={styles.line}>

@@ -8,10 +8,11 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MaskedImage } from '@/components/card/MaskedImage';
+import { StagePicture } from '@/components/card/StagePicture';
 import { useBrowserInput } from '@/components/card/useBrowserInput';
 import { useStage } from '@/components/card/useStage';
+import { useMediaUrl } from '@/components/media/mediaUrls';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { wholePicture } from '@/domain/masks/camera';
@@ -45,6 +46,8 @@ export const PictureFace = ({
   hideOthers,
   onSwipe,
 }: Props): ReactElement => {
+  // Looked up while the stage is still being measured.
+  useMediaUrl(image.localUri);
   const control = useStage(framedSize(image));
   const { camera, sizes, zoom, moveTo, onLayout } = control;
   const asked = masks.find(({ id }) => id === askedId);
@@ -66,10 +69,6 @@ export const PictureFace = ({
   const gesture = usePictureTouch(control, swipe, toggleCloseUp);
   const surface = useRef<View>(null);
   useBrowserInput(surface, control);
-  const placement = useAnimatedStyle(() => {
-    const { x, y, zoom: scale } = camera.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
   const drawing = useMemo(
     () => (
       <MaskedImage
@@ -98,11 +97,7 @@ export const PictureFace = ({
           <View collapsable={false} style={styles.fill}>
             <Paper offset={swipe.offset} isSwipeable={onSwipe !== undefined}>
               <View style={styles.stage} onLayout={onLayout}>
-                <Animated.View
-                  style={[styles.picture, sizes.picture, placement]}
-                >
-                  {sizes.picture.width > 0 ? drawing : null}
-                </Animated.View>
+                <StagePicture control={control}>{drawing}</StagePicture>
               </View>
             </Paper>
           </View>
@@ -126,6 +121,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   caption: { flexGrow: 0, maxHeight: '18%' },
   stage: { flex: 1, pointerEvents: 'none' },
-  picture: { position: 'absolute', transformOrigin: 'top left' },
   whole: { position: 'absolute', right: space.sm, bottom: space.md },
 });

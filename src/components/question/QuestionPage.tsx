@@ -112,6 +112,7 @@ export const QuestionPage = ({
         />
         <Dock
           phase={`${turn} ${isRevealed}`}
+          fullest={verdicts}
           main="Reveal"
           disabled={!card}
           actions={

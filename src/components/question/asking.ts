@@ -1,5 +1,8 @@
 import type { AskedCard } from '@/domain/study/askedCard';
 
+/** Work for later cards waits this long, so the new one is painted first. */
+export const PAINT_FIRST_MS = 50;
+
 /** The question being put, in Study or in Cram. */
 export interface Asking {
   /** Undefined while it is being read. */

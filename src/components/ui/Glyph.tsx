@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type ColorName, colors } from '@/tokens/colors';
 import { sizes } from '@/tokens/scales';
 
@@ -11,16 +11,14 @@ interface Props {
   size?: number;
 }
 
-export const Glyph = ({
-  icon: Icon,
-  color = 'text',
-  size = sizes.icon,
-}: Props): ReactElement => (
-  <Icon
-    aria-hidden
-    color={colors[color]}
-    size={size}
-    strokeWidth={sizes.iconStroke}
-    style={{ flexShrink: 0 }}
-  />
+export const Glyph = memo(
+  ({ icon: Icon, color = 'text', size = sizes.icon }: Props): ReactElement => (
+    <Icon
+      aria-hidden
+      color={colors[color]}
+      size={size}
+      strokeWidth={sizes.iconStroke}
+      style={{ flexShrink: 0 }}
+    />
+  ),
 );

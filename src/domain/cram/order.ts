@@ -1,3 +1,5 @@
+import { groupBy } from '@/utils/groupBy';
+
 export interface CramCard {
   id: string;
   /** Null for a basic card. */
@@ -19,15 +21,7 @@ const shuffled = <Item>(items: readonly Item[], random: Random): Item[] => {
 /** In order of first appearance; basic cards are together under null. */
 export const byImage = <Card extends CramCard>(
   cards: readonly Card[],
-): Map<string | null, Card[]> => {
-  const groups = new Map<string | null, Card[]>();
-  for (const card of cards) {
-    const group = groups.get(card.imageId);
-    if (group) group.push(card);
-    else groups.set(card.imageId, [card]);
-  }
-  return groups;
-};
+): Map<string | null, Card[]> => groupBy(cards, ({ imageId }) => imageId);
 
 /** A fresh order for a round, never led by `justSeen` unless it is alone. */
 export const dealRound = (

@@ -51,7 +51,7 @@ export const StudyQuestion = ({
       question && previewGrade(question, grade, deck, library.now());
     return {
       ...BUTTONS[grade],
-      detail: preview?.wait,
+      detail: preview?.wait ?? '…',
       remark: preview?.isCapped ? CAPPED : undefined,
       onPress: () => onGrade(grade),
     };

@@ -1,9 +1,9 @@
-import type { Grade, Schedule } from '@/domain/library/records';
+import type { Deck, Grade, Schedule } from '@/domain/library/records';
 import { nextSchedule } from '@/domain/schedule/scheduler';
 import type { Graded } from '@/domain/study/sitting';
 import { Problem } from '@/utils/problems';
 import type { Library } from '../library';
-import { findRecord } from '../tables';
+import { decodeRecords, findRecord } from '../tables';
 
 const scheduleOf = (card: Schedule): Schedule => ({
   state: card.state,
@@ -23,12 +23,18 @@ export const gradeQuestion = (
   grade: Grade,
 ): Promise<Graded> =>
   library.write(async (tx) => {
-    const question = await findRecord(tx, 'questions', questionId);
-    const deck = question && (await findRecord(tx, 'decks', question.deckId));
-    if (!question || !deck)
-      throw new Problem('That question has been deleted.');
+    const [row] = decodeRecords<'questions', Pick<Deck, 'intensity'>>(
+      'questions',
+      await tx.all(
+        `SELECT q.*, d.intensity FROM questions q
+         JOIN decks d ON d.id = q.deckId WHERE q.id = ?`,
+        [questionId],
+      ),
+    );
+    if (!row) throw new Problem('That question has been deleted.');
+    const { intensity, ...question } = row;
     const before = scheduleOf(question);
-    const after = nextSchedule(before, grade, deck.intensity, tx.now);
+    const after = nextSchedule(before, grade, intensity, tx.now);
     const logId = library.newId();
     await tx.put('questions', [{ ...question, ...after }]);
     await tx.put('reviewLogs', [

@@ -1,0 +1,63 @@
+import { act, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { DeviceEventEmitter } from 'react-native';
+import { frontRoute } from '@/navigation/frontRoute';
+import { rootNavigation } from '@/navigation/rootNavigation';
+import { usePreferences } from '@/state/preferences';
+import { addSampleDeck } from '@/testing/sampleDeck';
+import {
+  bootApp,
+  checkScreen,
+  eventually,
+  see,
+  setAppState,
+  tap,
+} from './support/wholeApp';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+
+/** Down and up, as Android reports a hardware key. */
+const pressKey = (eventType) =>
+  act(async () => {
+    for (const eventKeyAction of [0, 1]) {
+      DeviceEventEmitter.emit('onHWKeyEvent', { eventType, eventKeyAction });
+    }
+  });
+
+test('a cram takes arrow keys, outlasts the background and a deletion, and guards back', async () => {
+  const { library, deckId, questionIds } = await bootApp((library) => {
+    usePreferences.setState({ trackingConsent: 'denied' });
+    return addSampleDeck(library);
+  });
+  await act(async () => rootNavigation.navigate('CramSetup', { deckId }));
+  await tap('Start');
+  const asked = async () =>
+    (await screen.findByTestId('asked-card', {}, { timeout: 15_000 })).props
+      .nativeID;
+  const missed = await asked();
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  await pressKey('down');
+  await pressKey('left');
+  await see('1 to repeat');
+
+  await setAppState('background');
+  await setAppState('active');
+  await see(/Card 2 of 3/);
+  const deleted = await asked();
+  await act(() => library.write((tx) => tx.remove('masks', [deleted])));
+  await see(/Card 2 of 2/);
+  expect(await asked()).toBe(
+    questionIds.find((id) => id !== missed && id !== deleted),
+  );
+
+  await act(async () => rootNavigation.goBack());
+  await tap('Keep cramming');
+  expect(frontRoute()).toBe('Cram');
+  await tap('See results now');
+  await tap('1 miss on 1 label');
+  await checkScreen();
+  await eventually(() => expect(deactivateKeepAwake).toHaveBeenCalled());
+});
