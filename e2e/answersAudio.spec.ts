@@ -69,7 +69,12 @@ test('fifty takes, each played and replaced, leak no player, stream or file', as
   // Driven from inside the page, where waiting for a button costs no time.
   await page.getByTestId('answer-editor').evaluate(async (editor) => {
     const until = async (find) => {
-      while (!find()) await new Promise(requestAnimationFrame);
+      const deadline = Date.now() + 15_000;
+      while (!find()) {
+        if (Date.now() > deadline)
+          throw new Error(`${find}: ${editor.innerText}`);
+        await new Promise(requestAnimationFrame);
+      }
       return find();
     };
     const press = async (name) => {
@@ -118,6 +123,6 @@ test('Record waits for the microphone to be allowed, and Done keeps a take under
   await expect(page.getByRole('timer')).toHaveText(/^0:0[1-9]/);
   await app.tap('Done');
   await expect(page.getByTestId('answer-editor')).toHaveCount(0);
-  await expect(app.button('Play')).toBeVisible();
+  await expect(page.getByTestId('answer-player')).toBeVisible();
   expect(await audio.liveStreams()).toBe(0);
 });

@@ -1,5 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { sideSounds } from '@/domain/answers/sounds';
@@ -12,6 +17,8 @@ import { Thumbnail } from './Thumbnail';
 
 // Below more text than this, pictures would be out of sight.
 const SHORT_TEXT = 90;
+// In a shorter window, a row of pictures would leave the text no room.
+const ROOMY_HEIGHT = 700;
 const LARGE_PICTURE = 220;
 
 interface Props {
@@ -37,17 +44,25 @@ export const AnswerPanel = ({
   const sounds = sideSounds(content);
   const hasBody = text !== '' || imageUris.length > 0;
 
-  const pictures = (isMain ? imageUris : thumbnailUris).map((path, index) => (
+  const isCramped = useWindowDimensions().height < ROOMY_HEIGHT && text !== '';
+  const isBeside =
+    !isMain && imageUris.length > 0 && (imageUris.length === 1 || isCramped);
+  const isStrip = !isMain && !isBeside && imageUris.length > 1;
+  const shown = (isMain ? imageUris : thumbnailUris).slice(
+    0,
+    isBeside ? 1 : undefined,
+  );
+
+  const pictures = shown.map((path, index) => (
     <Thumbnail
       key={index}
       path={path}
       label={`Open image ${index + 1} of ${imageUris.length}`}
+      more={imageUris.length - shown.length}
       onPress={() => setViewed(index)}
       style={isMain && styles.large}
     />
   ));
-  const isStrip = !isMain && pictures.length > 1;
-  const isBeside = !isMain && pictures.length === 1;
   const isStripFirst = isStrip && text.length > SHORT_TEXT;
   const gallery = isStrip ? (
     <ScrollView

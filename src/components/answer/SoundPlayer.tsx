@@ -92,6 +92,11 @@ export const SoundPlayer = ({
     );
   }
 
+  const toggle = (): void => {
+    if (!sound) isDueToStart.current = true;
+    else if (phase === 'playing') sound.pause();
+    else sound.play();
+  };
   const totalMs = knownMs ?? durationMs;
   const atMs = phase === 'ended' ? totalMs : Math.min(positionMs, totalMs);
   return (
@@ -100,7 +105,7 @@ export const SoundPlayer = ({
         {...BUTTONS[phase]}
         color="gold"
         fill="goldFill"
-        onPress={phase === 'playing' ? sound?.pause : sound?.play}
+        onPress={toggle}
       />
       <SeekBar
         peaks={peaks}

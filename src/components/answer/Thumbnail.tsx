@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { StoredImage } from '@/components/media/StoredImage';
+import { AppText } from '@/components/ui/AppText';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { colors } from '@/tokens/colors';
-import { radius } from '@/tokens/scales';
+import { radius, space } from '@/tokens/scales';
 
 export const THUMBNAIL_SIDE = 68;
 
@@ -12,12 +13,15 @@ interface Props extends Omit<TappableProps, 'children'> {
   label: string;
   /** Left out where it is not one of a choice. */
   isChosen?: boolean;
+  /** How many further pictures it stands for. */
+  more?: number;
 }
 
 export const Thumbnail = ({
   path,
   label,
   isChosen,
+  more = 0,
   style,
   ...rest
 }: Props): ReactElement => (
@@ -34,6 +38,11 @@ export const Thumbnail = ({
     {...rest}
   >
     <StoredImage path={path} contentFit="contain" style={styles.picture} />
+    {more > 0 ? (
+      <AppText kind="actionSmall" style={styles.more}>
+        +{more}
+      </AppText>
+    ) : null}
   </Tappable>
 );
 
@@ -46,5 +55,13 @@ const styles = StyleSheet.create({
     borderColor: colors.clear,
   },
   chosen: { borderColor: colors.gold },
+  more: {
+    position: 'absolute',
+    right: space.xs,
+    bottom: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: colors.ink,
+  },
   picture: { flex: 1, borderRadius: radius.md },
 });

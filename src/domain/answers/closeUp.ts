@@ -11,7 +11,7 @@ import { clamp } from '@/utils/clamp';
 // The most of the room that the label takes, so that its surroundings show.
 const LABEL_SHARE = 0.6;
 // How many times wider than the room the whole image may be drawn.
-const MAX_MAGNIFICATION = 3;
+const MAX_MAGNIFICATION = 2.5;
 
 /** The part of an image that shows `rects` in `room`, and its size in points. */
 export const closeUp = (

@@ -7,14 +7,20 @@ const STORED_PEAKS = 96;
 export const levelOf = (decibels: number | undefined): number =>
   clamp(1 - (decibels ?? SILENCE_DB) / SILENCE_DB, 0, 1) ** 2;
 
-/** `count` bars, each the mean of its stretch. Without levels they are flat. */
-export const toBars = (levels: readonly number[], count: number): number[] =>
+const toMeans = (levels: readonly number[], count: number): number[] =>
   Array.from({ length: count }, (_, bar) => {
     const start = Math.floor((bar * levels.length) / count);
     const end = Math.floor(((bar + 1) * levels.length) / count);
     const stretch = levels.slice(start, Math.max(end, start + 1));
     return stretch.reduce((sum, level) => sum + level / stretch.length, 0);
   });
+
+/** `count` bars, the tallest as tall as the loudest level; flat without any. */
+export const toBars = (levels: readonly number[], count: number): number[] => {
+  const means = toMeans(levels, count);
+  const gain = Math.max(0, ...levels) / (Math.max(0, ...means) || 1);
+  return means.map((mean) => mean * gain);
+};
 
 /** What is stored of a take's levels, scaled so that its loudest is 1. */
 export const toPeaks = (levels: readonly number[]): number[] => {

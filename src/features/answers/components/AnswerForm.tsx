@@ -15,14 +15,16 @@ import { Row } from '@/components/ui/Row';
 import { TopBar } from '@/components/ui/TopBar';
 import type { AnswerSheet } from '@/services/library/queries/answers';
 import { space } from '@/tokens/scales';
+import { clamp } from '@/utils/clamp';
 import { useAnswerEditing } from '../hooks/useAnswerEditing';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { AnswerFooter } from './AnswerFooter';
+import { AnswerImages } from './AnswerImages';
 import { AnswerText } from './AnswerText';
 import { CloseUp } from './CloseUp';
 
-// Shares of the window's height.
-const CLOSE_UP = { resting: 0.18, typing: 0.09 };
+const closeUpHeight = (windowHeight: number, isTyping: boolean): number =>
+  isTyping ? 72 : Math.round(clamp((windowHeight - 380) / 2, 88, 320));
 // In a shorter window, the field needs all that the keyboard leaves.
 const ROOMY_HEIGHT = 660;
 
@@ -32,7 +34,7 @@ interface Props {
   firstId: string;
 }
 
-export const AnswerForm = ({ sheet, firstId }: Props): ReactElement => {
+export const AnswerForm = ({ sheet, deckId, firstId }: Props): ReactElement => {
   const editing = useAnswerEditing(sheet, firstId);
   const { id, book, step, leave } = editing;
   const { ids, asked } = sheet;
@@ -44,11 +46,7 @@ export const AnswerForm = ({ sheet, firstId }: Props): ReactElement => {
   const index = ids.indexOf(id);
   const place = ids.length > 1 ? `Mask ${index + 1} of ${ids.length} · ` : '';
   const closeUp = (
-    <CloseUp
-      asked={asked}
-      id={id}
-      height={Math.round(height * CLOSE_UP[isTyping ? 'typing' : 'resting'])}
-    />
+    <CloseUp asked={asked} id={id} height={closeUpHeight(height, isTyping)} />
   );
   const asking =
     ids.length > 1 ? (
@@ -94,6 +92,15 @@ export const AnswerForm = ({ sheet, firstId }: Props): ReactElement => {
       >
         {isTyping && height / fontScale < ROOMY_HEIGHT ? null : asking}
         <AnswerText editing={editing} isTyping={isTyping} />
+        {isTyping ? null : (
+          <AnswerImages
+            key={id}
+            editing={editing}
+            deckId={deckId}
+            image={asked.kind === 'masks' ? asked.image : null}
+            onTools={() => scroller.current?.scrollToEnd()}
+          />
+        )}
       </ScrollView>
     </Page>
   );
