@@ -72,7 +72,7 @@ test('fifty takes, each played and replaced, leak no player, stream or file', as
       const deadline = Date.now() + 15_000;
       while (!find()) {
         if (Date.now() > deadline)
-          throw new Error(`${find}: ${editor.innerText}`);
+          throw new Error(`${find}: ${editor.textContent}`);
         await new Promise(requestAnimationFrame);
       }
       return find();

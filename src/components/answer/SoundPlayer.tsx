@@ -58,14 +58,16 @@ export const SoundPlayer = ({
   const speed = useSpeed();
   // Only on appearing: neither unmuting nor coming back starts it.
   const isDueToStart = useRef((autoplays || followsOn) && isActive);
-  const wasAutoplaying = useRef(autoplays);
+  const before = useRef({ autoplays, isActive });
 
   useLayoutEffect(() => sound?.setSpeed(speed), [sound, speed]);
 
   useLayoutEffect(() => {
-    const isJustMuted = wasAutoplaying.current && !autoplays;
-    wasAutoplaying.current = autoplays;
-    if (isJustMuted || !isActive) {
+    // Only on a change: the screen on top may be playing this same sound.
+    const isJustMuted = before.current.autoplays && !autoplays;
+    const isJustCovered = before.current.isActive && !isActive;
+    before.current = { autoplays, isActive };
+    if (isJustMuted || isJustCovered) {
       isDueToStart.current = false;
       sound?.pause();
     } else if (sound && isDueToStart.current) {
