@@ -98,6 +98,34 @@ CREATE TABLE deletions (
   PRIMARY KEY (kind, id)
 ) WITHOUT ROWID;`;
 
+const tally = (row: 'old' | 'new', sign: '+' | '-'): string => `
+  UPDATE deckTallies SET total = total ${sign} 1,
+    learned = learned ${sign} (${row}.state = 'review')
+  WHERE deckId = ${row}.deckId;`;
+
+// Kept as questions change, so that the deck list never counts a whole deck.
+const TALLIES = `
+CREATE TABLE deckTallies (
+  deckId TEXT PRIMARY KEY NOT NULL REFERENCES decks ON DELETE CASCADE,
+  total INTEGER NOT NULL,
+  learned INTEGER NOT NULL
+) WITHOUT ROWID;
+
+CREATE TRIGGER tallyNewDeck AFTER INSERT ON decks BEGIN
+  INSERT INTO deckTallies VALUES (new.id, 0, 0);
+END;
+CREATE TRIGGER tallyAdded AFTER INSERT ON questions BEGIN
+  ${tally('new', '+')}
+END;
+CREATE TRIGGER tallyRemoved AFTER DELETE ON questions BEGIN
+  ${tally('old', '-')}
+END;
+CREATE TRIGGER tallyChanged AFTER UPDATE OF deckId, state ON questions
+WHEN old.deckId != new.deckId OR old.state != new.state BEGIN
+  ${tally('old', '-')}
+  ${tally('new', '+')}
+END;`;
+
 // What stays on this device.
 const LOCAL = `
 CREATE TABLE drafts (
@@ -156,4 +184,4 @@ INSERT INTO syncState DEFAULT VALUES;`;
  * A library's format version is the number of these it has run. Add to the
  * end; a released entry never changes.
  */
-export const MIGRATIONS: readonly string[] = [LIBRARY + LOCAL];
+export const MIGRATIONS: readonly string[] = [LIBRARY + TALLIES + LOCAL];

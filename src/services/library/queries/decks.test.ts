@@ -26,7 +26,7 @@ it('counts new, due and learned questions', async () => {
     { state: 'review', uncappedDue: addDays(today, 1) },
     { state: 'review', uncappedDue: today, suspended: true },
   ];
-  const { deckId } = await addSampleDeck(library, {
+  const { deckId, questionIds } = await addSampleDeck(library, {
     questions: cards.length,
     question: (index) => cards[index],
   });
@@ -36,6 +36,15 @@ it('counts new, due and learned questions', async () => {
     due: 2,
     learned: 3,
     startedToday: 0,
+  });
+  await library.write(async (tx) => {
+    await tx.patch('questions', questionIds[0], { state: 'review' });
+    await tx.patch('questions', questionIds[4], { state: 'relearning' });
+    await tx.remove('masks', questionIds.slice(5));
+  });
+  expect((await summary(library, deckId)).counts).toMatchObject({
+    total: 5,
+    learned: 1,
   });
 });
 

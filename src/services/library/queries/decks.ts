@@ -19,14 +19,11 @@ const summarise = async (
     `(SELECT count(*) FROM studyable q WHERE ${inDeck} AND ${condition})`;
   const rows = await sql.all<Record<string, unknown>>(
     `WITH ${await studyableTable(sql)}, ${startedTodayTable(now)}
-     SELECT d.*,
-       (SELECT count(*) FROM questions WHERE deckId = d.id) AS total,
+     SELECT d.*, total, learned,
        ${count("q.state = 'new'")} AS fresh,
        ${count(reviewDue)} + ${count(stepDue)} AS due,
-       (SELECT count(*) FROM questions WHERE deckId = d.id
-          AND suspended IN (0, 1) AND state = 'review') AS learned,
        (SELECT count(*) FROM started WHERE deckId = d.id) AS startedToday
-     FROM decks d ${clause}`,
+     FROM decks d JOIN deckTallies ON deckId = d.id ${clause}`,
     params,
   );
   return decodeRecords<'decks', DeckCounts>('decks', rows).map(
