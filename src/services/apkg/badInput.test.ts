@@ -115,6 +115,17 @@ it('keeps nothing when the disk fills', async () => {
   expect(error).toBe(full);
 });
 
+it('keeps nothing when a file cannot be written', async () => {
+  const full = new Error('No space left on device');
+  const error = await expectUntouched((library) => {
+    const { write } = library.files;
+    library.files.write = (path, bytes) =>
+      path.endsWith('.mp3') ? Promise.reject(full) : write(path, bytes);
+    return importBytes(library, good);
+  });
+  expect(error).toBe(full);
+});
+
 it('has nothing left of a killed import after the next start', async () => {
   const library = await openTestLibrary();
   const before = await dumpTables(library);

@@ -40,6 +40,13 @@ const knownCards = async (sql: Reader): Promise<Map<string, string | null>> => {
   return new Map(rows.map((row) => [questionKey(row), row.imageId]));
 };
 
+/** UUIDs that count up from a random one: SQLite indexes them far faster. */
+const risingIds = (first: string): (() => string) => {
+  const stem = first.slice(0, -8);
+  let count = 0;
+  return () => stem + (count++).toString(16).padStart(8, '0');
+};
+
 const countWhere = (
   cards: readonly GatheredCard[],
   holds: (card: GatheredCard) => unknown,
@@ -81,12 +88,17 @@ export const importPackage = async (
       media,
       pace.between(0.25, 0.6),
     );
+    await media.flush();
     return await library.write(async (tx): Promise<ImportReport> => {
       // Sync or a refund may have changed the library in the meantime.
       const known = await knownCards(tx);
       const fresh = gathered.cards.filter(({ key }) => !known.has(key));
       const cards = fresh.slice(0, await roomNow(tx, tx.now));
-      const placing = { tx, newId: library.newId, pace: pace.between(0.6, 1) };
+      const placing = {
+        tx,
+        newId: risingIds(library.newId()),
+        pace: pace.between(0.6, 1),
+      };
       const deckIds = await placeInDecks(
         placing,
         cards,
@@ -128,6 +140,7 @@ export const importPackage = async (
       };
     });
   } finally {
+    await media.flush().catch(() => undefined);
     await library.discardMedia(media.written);
   }
 };

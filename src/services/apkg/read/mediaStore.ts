@@ -11,6 +11,7 @@ import { EMPTY_SIDE } from '@/domain/library/sideContent';
 import { memoize } from '@/utils/memoize';
 import { isDiskFull } from '@/utils/problems';
 import type { ApkgParts, Redrawing } from '../apkgParts';
+import { FILES_AT_ONCE } from '../limits';
 import type { Archive } from './archive';
 import { pictureFacts } from './pictureFacts';
 
@@ -19,6 +20,8 @@ export interface MediaStore {
   /** Null if the file is missing or no picture. */
   picture(name: string): Promise<StoredPicture | null>;
   side(content: FieldContent): Promise<SideContent>;
+  /** Waits for the writes under way, and rejects if any has failed. */
+  flush(): Promise<void>;
   /** Every path written, for discarding those that no row ends up naming. */
   written: string[];
   shrunk: Set<string>;
@@ -27,6 +30,12 @@ export interface MediaStore {
 /** A smaller picture is its own thumbnail. */
 const THUMBNAIL_FROM = 1200;
 const SHOWN_AS_THEY_ARE = ['jpg', 'png', 'gif', 'svg', 'webp', 'avif', 'bmp'];
+const UNKNOWN_PICTURE = {
+  extension: 'bin',
+  width: 0,
+  height: 0,
+  isTurned: false,
+};
 const SOUND =
   /\.(3gp|aac|aiff?|amr|caf|flac|m4a|mp3|mp4|og[ag]|opus|spx|wav|web[am])$/i;
 const INLINE_PICTURE = /^data:image\/[\w+.-]+;base64,([\w+/]+={0,2})$/;
@@ -47,13 +56,30 @@ export const openMediaStore = (
   const written: string[] = [];
   const shrunk = new Set<string>();
 
+  let writes: Promise<void>[] = [];
+  let bytesInHand = 0;
+  const flush = async (): Promise<void> => {
+    const outcomes = await Promise.allSettled(writes);
+    writes = [];
+    bytesInHand = 0;
+    for (const outcome of outcomes) {
+      if (outcome.status === 'rejected') throw outcome.reason;
+    }
+  };
+
   const save = async (
     bytes: Uint8Array,
     extension: string,
   ): Promise<string> => {
     const path = library.newMediaPath(extension);
     written.push(path);
-    await library.files.write(path, bytes);
+    const write = library.files.write(path, bytes);
+    // A failure is reported by the next flush.
+    write.catch(() => undefined);
+    writes.push(write);
+    bytesInHand += bytes.length;
+    if (writes.length >= FILES_AT_ONCE || bytesInHand > MAX_IMAGE_BYTES)
+      await flush();
     return path;
   };
 
@@ -61,6 +87,7 @@ export const openMediaStore = (
     picture: Redrawing,
     longEdge: number,
   ): Promise<Redrawing | null> => {
+    await flush();
     try {
       const copy = await redraw({ ...picture, ...UNFRAMED }, longEdge);
       written.push(copy.path);
@@ -74,8 +101,8 @@ export const openMediaStore = (
   const savePicture = async (
     bytes: Uint8Array,
   ): Promise<StoredPicture | null> => {
-    const facts = pictureFacts(bytes);
-    if (!facts) return null;
+    // The device's decoders put up with headers that the quick reading can't.
+    const facts = pictureFacts(bytes) ?? UNKNOWN_PICTURE;
     const { extension, isTurned, ...size } = facts;
     const original = { ...size, path: await save(bytes, extension) };
     // A drawing has no pixels to reduce.
@@ -123,13 +150,13 @@ export const openMediaStore = (
   });
 
   return {
+    flush,
     written,
     shrunk,
     picture,
     side: async ({ text, images, sounds }) => {
       const pictures: StoredPicture[] = [];
       const soundPaths: string[] = [];
-      // One at a time, so that only one file is in memory.
       for (const name of images) {
         const stored = await picture(name);
         if (stored) pictures.push(stored);

@@ -46,6 +46,8 @@ const unzip = async (entry: Entry, pace: Pace): Promise<Uint8Array> => {
 const ZSTD_BLOCK_BYTES = 2 ** 17;
 /** zstd's own default limit. The decoder allocates a window before it reads. */
 const MAX_WINDOW_LOG = 27;
+const MIN_WINDOW_LOG = 10;
+const ONE_SEGMENT = 0x20;
 
 /**
  * The most that a zstd frame can unpack to, from its block headers (RFC 8878).
@@ -54,12 +56,12 @@ const MAX_WINDOW_LOG = 27;
 const zstdBound = (frame: Uint8Array): number => {
   const byte = (index: number): number => frame[index] ?? 0;
   const [flags, sizeFlag] = [byte(4), byte(4) >> 6];
-  const isOneSegment = (flags >> 5) & 1;
+  const isOneSegment = flags & ONE_SEGMENT ? 1 : 0;
   const sizeAt = 6 - isOneSegment + ([0, 1, 2, 4][flags & 3] ?? 0);
   let at = sizeAt + (sizeFlag ? 1 << sizeFlag : isOneSegment);
   const window = isOneSegment
     ? frame.subarray(sizeAt, at).reduceRight((sum, part) => sum * 256 + part, 0)
-    : 2 ** (10 + (byte(5) >> 3));
+    : 2 ** (MIN_WINDOW_LOG + (byte(5) >> 3));
   if (window > 2 ** MAX_WINDOW_LOG) return Number.POSITIVE_INFINITY;
   let bound = 0;
   for (let isLast = false; !isLast && at < frame.length; ) {
@@ -72,6 +74,17 @@ const zstdBound = (frame: Uint8Array): number => {
   return bound;
 };
 
+/**
+ * A window need not be larger than the content. Anki asks for megabytes, which
+ * fzstd would allocate and shift for every small picture.
+ */
+const narrowWindow = (frame: Uint8Array, bound: number): void => {
+  const [flags = 0, window = 0] = frame.subarray(4, 6);
+  if (flags & ONE_SEGMENT) return;
+  const log = Math.ceil(Math.log2(Math.max(bound, ZSTD_BLOCK_BYTES)));
+  frame[5] = Math.min(window, (log - MIN_WINDOW_LOG) << 3);
+};
+
 const ZSTD_MAGIC = [0x28, 0xb5, 0x2f, 0xfd].join();
 const ZSTD_SLICE = 2 ** 18;
 
@@ -80,6 +93,7 @@ const unzstd = async (frame: Uint8Array, pace: Pace): Promise<Uint8Array> => {
     throw new Problem(PROBLEMS.damaged);
   const bound = zstdBound(frame);
   refuseIfTooLarge([bound]);
+  narrowWindow(frame, bound);
   const bytes = new Uint8Array(bound);
   let length = 0;
   const decoder = new Decompress((piece) => {

@@ -27,6 +27,8 @@ export interface ExportMedia {
     front: SideContent | null,
     answer: SideContent | undefined,
   ): Promise<CardMedia>;
+  /** Looks up the sizes of files that `of` will soon be asked for. */
+  prepare(paths: readonly string[]): Promise<unknown>;
   /** Framed copies, to discard once the export is over. */
   temporary: string[];
 }
@@ -75,6 +77,7 @@ export const openExportMedia = ({
 
   return {
     temporary,
+    prepare: (paths) => Promise.all(paths.map(stored)),
     of: async (image, front, answer) => {
       const picture = image ? await pictureOf(image) : null;
       const files = picture ? [picture] : [];

@@ -1,4 +1,6 @@
+import { chunks } from '@/utils/chunks';
 import { groupBy } from '@/utils/groupBy';
+import { FILES_AT_ONCE } from '../limits';
 import type { Pace } from '../pace';
 import { type CardRows, cardRowWriter } from './cardRows';
 import type { DeckSnapshot } from './deckSnapshot';
@@ -47,6 +49,14 @@ export const splitIntoPackages = async (
     part = emptyPart();
     packages.push(part);
   };
+
+  const pictures = new Set(
+    snapshot.cards.flatMap(({ masked }) => masked?.image.localUri ?? []),
+  );
+  for (const paths of chunks([...pictures], FILES_AT_ONCE)) {
+    await media.prepare(paths);
+    await pace.step();
+  }
 
   let done = 0;
   const groups = groupBy(snapshot.cards, (card) => card.masked?.image ?? card);

@@ -9,6 +9,7 @@ import { insertRows } from '@/services/database/insertRows';
 import { chunks } from '@/utils/chunks';
 import type { ApkgParts, PackageOutput } from '../apkgParts';
 import { drain } from '../drain';
+import { FILES_AT_ONCE } from '../limits';
 import type { Pace } from '../pace';
 import type { CardRows } from './cardRows';
 import type { ExportedFile } from './exportMedia';
@@ -76,10 +77,14 @@ export const writePackage = async (
   );
   const present = [...files.values()].filter((file) => file.size > 0);
   const reading = pace.between(0.4, 0.6);
-  for (const [index, { path }] of present.entries()) {
+  let entry = 0;
+  for (const batch of chunks(present, FILES_AT_ONCE)) {
+    const contents = await Promise.all(
+      batch.map(({ path }) => parts.library.files.read(path)),
+    );
     // Stored as they are: pictures and sounds are compressed already.
-    zip.file(String(index), await parts.library.files.read(path));
-    await reading.step(index / present.length);
+    for (const bytes of contents) zip.file(String(entry++), bytes);
+    await reading.step(entry / present.length);
   }
   zip.file('media', JSON.stringify({ ...present.map((file) => file.name) }));
   await drain(
