@@ -33,7 +33,17 @@ test('a batch survives a kill, and can be skipped through and resumed', async ({
   const editor = await openEditor(app, 4);
   await expect(app.text('Image 1 of 4')).toBeVisible();
   await editor.swipe(SAMPLE_LABELS[0]);
-  await app.button('Save').dblclick();
+  // A second tap just as the next image arrives must not save that too.
+  await page.evaluate(() => {
+    const watcher = new MutationObserver(() => {
+      if (!document.body.textContent.includes('Image 2 of 4')) return;
+      watcher.disconnect();
+      const buttons = [...document.querySelectorAll('button')];
+      buttons.find(({ textContent }) => textContent === 'Save').click();
+    });
+    watcher.observe(document.body, { subtree: true, childList: true });
+  });
+  await app.tap('Save');
   await expect(app.text('Image 2 of 4')).toBeVisible();
   await editor.swipe(SAMPLE_LABELS[1]);
   await app.tap('Skip');

@@ -24,7 +24,7 @@ export interface Box extends BoxRef {
 const TAP_REACH_PT = 14;
 const MASKED_SHARE = 0.5;
 
-export const isSameBox = (a: BoxRef, b: BoxRef | null): boolean =>
+const isSameBox = (a: BoxRef, b: BoxRef | null): boolean =>
   a.maskId === b?.maskId && a.part === b.part;
 
 /** The boxes that show, masks before covers. */

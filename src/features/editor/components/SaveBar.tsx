@@ -8,10 +8,10 @@ import { PillButton } from '@/components/ui/PillButton';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Row';
 import { questionsLeft, type Usage } from '@/domain/quota/quota';
+import type { Action } from '@/hooks/useAction';
 import { useUsage } from '@/hooks/useUsage';
 import { space } from '@/tokens/scales';
 import { countOf } from '@/utils/countOf';
-import { useSave } from '../hooks/useSave';
 import type { BatchPlace } from '../session/batch';
 
 /** Below zero when the save would be blocked. */
@@ -22,16 +22,16 @@ const leftAfter = (usage: Usage, netAdded: number): number =>
 
 interface Props {
   place: BatchPlace;
+  save: Action<[]>;
   /** Past the last image it leaves the editor. */
   goTo: (index: number) => Promise<void>;
 }
 
-export const SaveBar = ({ place, goTo }: Props): ReactElement => {
+export const SaveBar = ({ place, save, goTo }: Props): ReactElement => {
   const { session, index, imageIds } = place;
   const count = useStore(session.store, ({ markup }) => markup.masks.length);
   const savedCount = useStore(session.store, ({ saved }) => saved.masks.length);
   const usage = useUsage();
-  const save = useSave(session, () => goTo(index + 1));
   const isBatch = imageIds.length > 1;
   const left = usage ? leftAfter(usage, count - savedCount) : 0;
   const allowance =

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
@@ -11,6 +18,12 @@ import { radius, shadows, space } from '@/tokens/scales';
 import type { Editor } from '../hooks/useEditor';
 import { chosenBox } from '../session/editorState';
 import { boxMenu, imageMenu } from './menuItems';
+
+// The menu comes before its button in reading order, so focus is taken to it.
+const takeFocus = (item: View | null): void => {
+  if (Platform.OS === 'web') item?.focus();
+  else if (item) AccessibilityInfo.sendAccessibilityEvent(item, 'focus');
+};
 
 /** The rarer tools, over a corner of the picture so that it stays in sight. */
 export const ToolMenu = (editor: Editor): ReactElement | null => {
@@ -33,9 +46,10 @@ export const ToolMenu = (editor: Editor): ReactElement | null => {
         <ScrollView contentContainerStyle={styles.items}>
           {items
             .filter((item) => !item.isHidden)
-            .map(({ label, icon, run, keepsMenu }) => (
+            .map(({ label, icon, run, keepsMenu }, index) => (
               <Tappable
                 key={label}
+                ref={index === 0 ? takeFocus : undefined}
                 style={styles.item}
                 onPress={() => {
                   if (!keepsMenu) close();

@@ -52,7 +52,7 @@ export const imageMenu = (
   {
     label: 'Discard changes',
     icon: Eraser,
-    run: () => tools.discardChanges(session),
+    run: () => tools.discardChanges(session).catch(session.showProblem),
     isHidden: isEmptyDraft(history.present),
   },
 ];

@@ -6,6 +6,9 @@ import { feel } from '@/utils/haptics';
 import type { ImageSession } from '../session/imageSession';
 import { finishCrop } from '../session/tools';
 
+/** The next image's Save is under the finger when a double tap's second lands. */
+const DOUBLE_TAP_MS = 300;
+
 /** A save past the free limit opens the Paywall, and goes on after a purchase. */
 export const useSave = (
   session: ImageSession,
@@ -18,7 +21,8 @@ export const useSave = (
     if (!(await finishCrop(session))) return;
     if ((await session.save()) === 'saved') {
       feel('success');
-      return onSaved();
+      await onSaved();
+      return new Promise((done) => setTimeout(done, DOUBLE_TAP_MS));
     }
     awaitsPurchase.current = true;
     navigation.navigate('Paywall', { reason: 'questions' });

@@ -14,6 +14,7 @@ import { SaveBar } from '../components/SaveBar';
 import { Workbench } from '../components/Workbench';
 import { useBackGuard } from '../hooks/useBackGuard';
 import { useBatch } from '../hooks/useBatch';
+import { useSave } from '../hooks/useSave';
 import type { BatchPlace } from '../session/batch';
 
 interface OpenProps {
@@ -37,6 +38,7 @@ const OpenEditor = ({ place, open, leave }: OpenProps): ReactElement => {
 
   const goTo = async (next: number): Promise<void> =>
     next < imageIds.length ? open(next) : leave();
+  const save = useSave(session, () => goTo(index + 1));
 
   return (
     <Page
@@ -56,7 +58,7 @@ const OpenEditor = ({ place, open, leave }: OpenProps): ReactElement => {
         session={session}
         hidesOthers={deck?.hideOthers ?? false}
       >
-        <SaveBar place={place} goTo={goTo} />
+        <SaveBar place={place} save={save} goTo={goTo} />
       </Workbench>
     </Page>
   );

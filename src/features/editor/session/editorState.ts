@@ -34,7 +34,7 @@ export const chosenBox = ({
   'box' in mode ? findBox(markup, mode.box) : undefined;
 
 /** The number on a mask: its place among the image's masks. */
-export const maskNumber = ({ masks }: Markup, maskId: string | null): number =>
+const maskNumber = ({ masks }: Markup, maskId: string | null): number =>
   masks.findIndex(({ id }) => id === maskId) + 1;
 
 export const boxName = (markup: Markup, { maskId }: BoxRef): string =>

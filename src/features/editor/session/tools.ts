@@ -5,11 +5,10 @@ import {
   listBoxes,
   nearestMask,
 } from '@/domain/masks/boxes';
-import { EMPTY_DRAFT } from '@/domain/masks/draft';
 import * as edits from '@/domain/masks/edits';
 import { toFramedRect, toStoredRect } from '@/domain/masks/framing';
 import { dragBox, type Grip, WHOLE_BOX } from '@/domain/masks/grips';
-import { record, redo, undo } from '@/domain/masks/history';
+import { redo, undo } from '@/domain/masks/history';
 import { type Point, type Rect, WHOLE_IMAGE } from '@/domain/masks/rect';
 import { loadMaskStakes } from '@/services/library/queries/maskStakes';
 import { chosenBox, DRAWING, type EditorState } from './editorState';
@@ -188,7 +187,6 @@ export const travel = (session: ImageSession, way: 'undo' | 'redo'): void => {
   session.changeHistory(way === 'undo' ? undo : redo);
 };
 
-export const discardChanges = (session: ImageSession): void => {
-  session.setMode(DRAWING);
-  session.changeHistory((history) => record(history, EMPTY_DRAFT));
+export const discardChanges = async (session: ImageSession): Promise<void> => {
+  await session.editCarefully('Discard', () => session.store.getState().saved);
 };

@@ -1,0 +1,36 @@
+import { act } from '@testing-library/react-native';
+import { frontRoute } from '@/navigation/frontRoute';
+import { rootNavigation } from '@/navigation/rootNavigation';
+import { usePreferences } from '@/state/preferences';
+import { addSampleDeck } from '@/testing/sampleDeck';
+import { bootApp, checkScreen, eventually, see, tap } from './support/wholeApp';
+
+const goBack = () => act(async () => rootNavigation.goBack());
+
+test('the editor works by buttons alone, and Back asks before leaving a draft', async () => {
+  const { library, deckId } = await bootApp((opened) => {
+    usePreferences.setState({ trackingConsent: 'denied' });
+    return addSampleDeck(opened, { questions: 0, bareImages: 2 });
+  });
+  await act(async () => rootNavigation.navigate('MaskEditor', { deckId }));
+  await see('Find labels');
+  await checkScreen();
+  await tap('Zoom in');
+  await tap('More tools');
+  await tap('Add a mask');
+  await see(/^Mask 1 selected/);
+  // The stage and the pan pad.
+  expect((await checkScreen()).gestures).toBe(2);
+
+  await goBack();
+  await see('Find labels');
+  await goBack();
+  await tap('Keep drawing');
+  expect(frontRoute()).toBe('MaskEditor');
+  await goBack();
+  await tap('Leave');
+  await eventually(() => expect(frontRoute()).toBe('Decks'));
+  expect(
+    await library.read((sql) => sql.all('SELECT 1 FROM drafts')),
+  ).toHaveLength(1);
+});
