@@ -1,4 +1,7 @@
+import { PdfPageImage } from '@dariyd/react-native-pdf-page-image';
 import { act, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { EMPTY_SIDE } from '@/domain/library/sideContent';
 import { frontRoute } from '@/navigation/frontRoute';
@@ -7,6 +10,8 @@ import { usePreferences } from '@/state/preferences';
 import { addSampleDeck } from '@/testing/sampleDeck';
 import { homeScreen } from './support/fakeWidgets';
 import { bootApp, checkScreen, eventually, see, tap } from './support/wholeApp';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const visited = new Set(['Home']);
 
@@ -33,6 +38,15 @@ const drag = async (...points) => {
   await send(onTouchesDown, points[0]);
   for (const point of points) await send(onTouchesMove, point);
   await send(onTouchesUp, points.at(-1));
+};
+
+const offerPdf = () => {
+  const file = new File(Paths.cache, 'slides.pdf');
+  file.write('%PDF-1.7');
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: file.uri, name: file.name }],
+  });
+  PdfPageImage.open.mockResolvedValue({ pageCount: 3 });
 };
 
 const addAnsweredDeck = async (library) => {
@@ -109,6 +123,10 @@ test('every screen draws, and its gestures and animations are worklets', async (
   await checkScreen();
   await tap('Save');
 
+  offerPdf();
+  await open('Import', { source: 'pdf' });
+  await see('Select all');
+  await visit('Import');
   await open('ApkgImport');
   await visit('ApkgImport');
   await open('Paywall', { reason: 'apkg' });

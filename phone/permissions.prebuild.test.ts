@@ -51,6 +51,13 @@ test('the iOS app shares one group with its widget, and has no push', () => {
   );
 });
 
+test('the iOS app embeds each extension once', () => {
+  const project = readPrebuilt('ios/Coverslip.xcodeproj/project.pbxproj');
+  expect(
+    project.match(/[\w-]+(?=\.appex in Embed [\w ]+ \*\/,)/g).sort(),
+  ).toEqual(['ExpoWidgetsTarget', 'expo-sharing-extension']);
+});
+
 test('Android asks only for what we use, linked libraries included', async () => {
   const folders = await linkedAndroidFolders();
   expect(folders.join()).not.toContain('expo-tracking-transparency');
