@@ -1,3 +1,6 @@
+// Packages, by the start of their names, that Jest cannot load as they are.
+const ES_MODULES = 'htmlparser2|entities|dom|pbf|image-meta';
+
 // Runs the phone's own files, which the browser tests never load.
 const project = (platform) => {
   const { watchPlugins, ...preset } = require(
@@ -5,17 +8,22 @@ const project = (platform) => {
   );
   const source = '\\.[jt]sx?$';
   const [transformer, options] = preset.transform[source];
+  const babel = [
+    transformer,
+    { ...options, presets: ['expo/internal/babel-preset'] },
+  ];
   return {
     ...preset,
     roots: ['<rootDir>/src', '<rootDir>/phone'],
     testMatch: ['**/*.phone.test.ts?(x)'],
     transform: {
       ...preset.transform,
-      [source]: [
-        transformer,
-        { ...options, presets: ['expo/internal/babel-preset'] },
-      ],
+      [source]: babel,
+      '\\.mjs$': babel,
     },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+    ),
     // Without this, Reanimated asks for its native half.
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {

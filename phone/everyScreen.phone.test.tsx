@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { newDeck, newQuestion } from '@/domain/library/newRecords';
 import { EMPTY_SIDE } from '@/domain/library/sideContent';
 import { frontRoute } from '@/navigation/frontRoute';
 import { rootNavigation } from '@/navigation/rootNavigation';
@@ -71,9 +72,19 @@ const addAnsweredDeck = async (library) => {
   return deck;
 };
 
+const addBasicDeck = (library) =>
+  library.write(async (tx) => {
+    const front = { ...EMPTY_SIDE, text: 'What is condensation?' };
+    await tx.put('decks', [newDeck('basic', 'Terms')]);
+    await tx.put('questions', [
+      { ...newQuestion('card', 'basic', tx.now), maskId: null, front },
+    ]);
+    return 'basic';
+  });
+
 test('every screen draws, and its gestures and animations are worklets', async () => {
   const errors = jest.spyOn(console, 'error');
-  const { deckId, imageIds } = await bootApp(async (library) => {
+  const { library, deckId, imageIds } = await bootApp(async (library) => {
     usePreferences.setState({ trackingConsent: 'denied' });
     return addAnsweredDeck(library);
   });
@@ -121,7 +132,28 @@ test('every screen draws, and its gestures and animations are worklets', async (
   await drag([120, 240]);
   await see('Answer');
   await checkScreen();
+
+  await tap('Answer');
+  await see('Record');
+  await visit('AnswerEditor');
+  await tap('Clip');
+  await see('Add clip');
+  await checkScreen();
+  await tap('Close');
+  await tap('Record');
+  await see('Stop');
+  await checkScreen();
+  await tap('Stop');
+  await tap('Done');
+  await drag([340, 20]);
+  await tap('Zoom in');
+  await checkScreen();
   await tap('Save');
+
+  await open('Study', { deckId: await addBasicDeck(library) });
+  await see('What is condensation?');
+  await checkScreen();
+  await tap('End');
 
   offerPdf();
   await open('Import', { source: 'pdf' });
