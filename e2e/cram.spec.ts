@@ -24,6 +24,12 @@ const everyTable = async (app) => {
 
 const radio = (app, name) => app.page.getByRole('radio', { name });
 
+const swipeAway = async (app) =>
+  app.touch.drag(
+    await pointIn(askedCard(app), 0.8, 0.3),
+    await pointIn(askedCard(app), 0.2, 0.3),
+  );
+
 test('check 8: a cram of 3 rounds changes no due date, interval or log', async ({
   app,
 }) => {
@@ -80,6 +86,29 @@ test('check 8: a cram of 3 rounds changes no due date, interval or log', async (
   );
   expect(before.reviewLogs).toEqual([]);
   expect(await everyTable(app)).toEqual(before);
+});
+
+test('editing an answer from Cram changes that answer alone, and keeps the place', async ({
+  app,
+}) => {
+  await app.seed((library) => addSampleDeck(library));
+  const before = await everyTable(app);
+  await startCram(app);
+  await answerByKey(app, false);
+  const id = await askedId(app);
+  await app.tap('Reveal');
+  await app.tap('Answer');
+  // Each of these keys would act on the card, were it still listening.
+  await app.page.getByTestId('answer-text').pressSequentially('z 1 2 hm');
+  await app.tap('Done');
+
+  await expect(askedCard(app)).toContainText('z 1 2 hm');
+  await expect(app.text('Card 2 of 3')).toBeVisible();
+  await expect(app.button('Knew it')).toBeEnabled();
+  expect(await everyTable(app)).toEqual({
+    ...before,
+    answerExtras: [expect.objectContaining({ id })],
+  });
 });
 
 test('setup narrows the first 300, and explains an empty choice', async ({
@@ -167,12 +196,6 @@ test('one card: a double tap only reveals, undo crosses rounds, leaving asks', a
   await app.tap('Discard');
   await expect(app.button('Cram All')).toBeVisible();
 });
-
-const swipeAway = async (app) =>
-  app.touch.drag(
-    await pointIn(askedCard(app), 0.8, 0.3),
-    await pointIn(askedCard(app), 0.2, 0.3),
-  );
 
 test('a small mask opens close up, and Reveal moves nothing', async ({
   app,

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AnswerPanel } from '@/components/answer/AnswerPanel';
@@ -7,6 +7,7 @@ import type { SideContent } from '@/domain/library/records';
 import { hasContent } from '@/domain/library/sideContent';
 import { space } from '@/tokens/scales';
 import { Paper } from './Paper';
+import { useSidewaysDrags } from './useSidewaysDrags';
 import { type OnSwipe, useSwipe } from './useSwipe';
 
 interface Props {
@@ -28,6 +29,8 @@ export const BasicFace = ({
   onSwipe,
 }: Props): ReactElement => {
   const { offset, drag, release } = useSwipe(turn, onSwipe);
+  const surface = useRef<View>(null);
+  useSidewaysDrags(surface);
   const media = useMemo(() => ({ ...front, text: null }), [front]);
   const words = front.text?.trim() || '?';
   const isLong = words.length > LONG_TEXT;
@@ -49,7 +52,7 @@ export const BasicFace = ({
   return (
     <>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={styles.front}>
+        <View ref={surface} collapsable={false} style={styles.front}>
           <Paper offset={offset} isSwipeable={onSwipe !== undefined}>
             <ScrollView
               tabIndex={0}
@@ -82,7 +85,7 @@ export const BasicFace = ({
 
 const styles = StyleSheet.create({
   front: { flex: 1, minHeight: '20%' },
-  // A browser would otherwise keep sideways drags for this scroller.
+  // The browser's rule is set anew at each scroller.
   scroller: { touchAction: 'pan-y' } as object,
   words: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
 });

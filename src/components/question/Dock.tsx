@@ -19,8 +19,9 @@ interface Props {
   disabled?: boolean;
 }
 
-// From this text size on, the buttons take two rows.
+// From this text size on, labels with more letters than this take two rows.
 const STACKED_FROM_SCALE = 1.3;
+const MOST_LETTERS_IN_ROW = 13;
 
 /** The buttons under the thumb. A double tap never presses two in a row. */
 export const Dock = ({
@@ -32,7 +33,10 @@ export const Dock = ({
 }: Props): ReactElement => {
   const isGuarded = useTapGuard(phase);
   const { scale, probe } = useTextScale();
-  const rowCount = scale >= STACKED_FROM_SCALE && fullest.length > 1 ? 2 : 1;
+  const letters = fullest.map(({ label }) => label).join('').length;
+  const isStacked =
+    scale >= STACKED_FROM_SCALE && letters > MOST_LETTERS_IN_ROW;
+  const rowCount = isStacked ? 2 : 1;
   const words =
     textStyles.action.lineHeight +
     (fullest.some(({ detail }) => detail) ? textStyles.small.lineHeight : 0);

@@ -1,6 +1,6 @@
 import { type Chain, chainItems } from '@/utils/chain';
 
-export interface CramAnswer {
+interface CramAnswer {
   id: string;
   isKnown: boolean;
   isFirstTry: boolean;

@@ -2,7 +2,7 @@ import type { Grade, Schedule } from '@/domain/library/records';
 import { type Chain, chainItems } from '@/utils/chain';
 
 /** A question on a minute step. */
-export interface Step {
+interface Step {
   id: string;
   dueAt: number;
 }

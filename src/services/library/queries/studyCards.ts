@@ -5,7 +5,7 @@ import { selectRecords } from '../tables';
 import type { Reader } from './reader';
 
 /** The images that carry any of `maskIds`, in deck order, with all their masks. */
-export const loadPictures = async (
+const loadPictures = async (
   sql: Reader,
   maskIds: readonly string[],
 ): Promise<Picture[]> => {
