@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { createSyncEngine } from '@/services/sync/syncEngine';
 import { loadSyncState } from '@/services/sync/syncState';
 import { SyncFailure } from '@/services/sync/syncStore';
@@ -40,19 +41,14 @@ const interrupt = async (phone: Phone, failure: Error): Promise<void> => {
 
 const CUT_OFF = new SyncFailure('unreachable', 'Cut off');
 
-const MISHAPS: ((phone: Phone, dice: Dice) => Promise<unknown> | unknown)[] = [
+type Mishap = (phone: Phone, dice: Dice) => unknown;
+
+const MISHAPS: Mishap[] = [
   (phone) => interrupt(phone, CUT_OFF),
   (phone) => interrupt(phone, CUT_OFF),
-  (phone) => interrupt(phone, new SyncFailure('refused', 'Full')),
   ({ library }, dice) => setPaid(library, dice.below(3) > 0),
-  ({ store }) => store.cloud.era++,
   ({ library }, dice) => {
     library.clock.now += (dice.below(97) - 48) * HOUR_MS;
-  },
-  async (phone, dice) => {
-    await interrupt(phone, CUT_OFF);
-    await (dice.below(3) ? phone.engine.turnOn() : phone.engine.turnOff());
-    await phone.engine.signIn();
   },
   async (phone) => {
     await interrupt(phone, new Error('Killed'));
@@ -63,6 +59,26 @@ const MISHAPS: ((phone: Phone, dice: Dice) => Promise<unknown> | unknown)[] = [
     await phone.library.sweepMedia();
   },
 ];
+
+// These lead to a fresh comparison, which would also repair a faulty queue, so
+// only a third of the runs have them.
+const RESETS: Mishap[] = [
+  (phone) => interrupt(phone, new SyncFailure('refused', 'Full')),
+  ({ store }) => store.cloud.era++,
+  async (phone, dice) => {
+    await interrupt(phone, CUT_OFF);
+    await (dice.below(3) ? phone.engine.turnOn() : phone.engine.turnOff());
+    await phone.engine.signIn();
+  },
+];
+
+const EXPECTED_FAILURES = /Cut off|Killed|Expired|changed as it was being sent/;
+
+const checkOutcome = ({ engine }: Phone): void => {
+  const outcome = engine.outcome.getState();
+  if (outcome.name === 'failed')
+    assert.match(outcome.message, EXPECTED_FAILURES);
+};
 
 const settle = async (phones: Phone[]): Promise<void> => {
   for (const phone of phones) {
@@ -104,16 +120,18 @@ export const simulate = async (seed: number): Promise<void> => {
     phones.push(await openDevice(memoryStore(cloud), options));
   }
 
+  const mishaps = seed % 3 === 0 ? [...MISHAPS, ...RESETS] : MISHAPS;
   for (let step = 0; step < STEPS; step += 1) {
     const phone = dice.pick(phones) as Phone;
     phone.library.clock.now += dice.below(3);
     const roll = dice.below(100);
     if (roll < 50) await dice.pick(EDITS)?.(phone.library, dice, history);
-    else if (roll < 60) await dice.pick(MISHAPS)?.(phone, dice);
+    else if (roll < 60) await dice.pick(mishaps)?.(phone, dice);
     else {
       let calls = dice.below(20);
       do await advance(phone);
       while (phone.resume && calls-- > 0);
+      checkOutcome(phone);
     }
   }
 
