@@ -16,7 +16,7 @@ import { failedFor, SyncFailure, type SyncStore } from './syncStore';
 import type { Round } from './syncTables';
 
 /** How the last round ended. */
-export type Outcome =
+type Outcome =
   /** Sync is off, or paused on the free tier, or has yet to run. */
   | { name: 'idle' }
   /** The student has changed something that calls for a round at once. */

@@ -10,7 +10,7 @@ export interface Page {
 
 /** Resolves to null if this device has lost the file. */
 export type ReadFile = (path: string) => Promise<Uint8Array | null>;
-export type SaveFile = (path: string, bytes: Uint8Array) => Promise<void>;
+type SaveFile = (path: string, bytes: Uint8Array) => Promise<void>;
 
 /** The student's private cloud database. Calls reject with a `SyncFailure`. */
 export interface SyncStore {
