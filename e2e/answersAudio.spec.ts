@@ -85,12 +85,13 @@ test('fifty takes, each played and replaced, leak no player, stream or file', as
       );
       button.click();
     };
-    for (let take = 0; take < 50; take += 1) {
+    const played = new Set();
+    while (played.size < 50) {
       await press('Record');
       await press('Stop');
-      await until(() => window.players.length > take);
       await press('Play');
-      await until(() => window.players[take].currentTime > 0);
+      const isNew = (one) => one.currentTime > 0 && !played.has(one.src);
+      played.add((await until(() => window.players.find(isNew))).src);
     }
   });
   expect(await audio.loaded()).toHaveLength(1);

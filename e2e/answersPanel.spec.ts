@@ -66,7 +66,7 @@ test('sound waits for Reveal, obeys its controls, and stops on a grade', async (
 
   await app.tap('Good');
   await expect(app.button('Reveal')).toBeVisible();
-  expect(await audio.sounding()).toEqual([]);
+  await expect.poll(audio.sounding).toEqual([]);
   await app.tap('Mute');
   await app.open();
   await reveal(app);

@@ -83,7 +83,11 @@ export const AnswerPanel = ({
           tabIndex={0}
           indicatorStyle="white"
           persistentScrollbar
-          contentContainerStyle={[styles.body, isBeside && styles.beside]}
+          contentContainerStyle={[
+            styles.body,
+            isBeside && styles.beside,
+            isCramped && styles.tightBody,
+          ]}
         >
           {isStripFirst ? gallery : null}
           {text ? (
@@ -99,7 +103,13 @@ export const AnswerPanel = ({
         </ScrollView>
       ) : null}
       {sounds.length > 0 ? (
-        <View style={[styles.sounds, hasBody && styles.divided]}>
+        <View
+          style={[
+            styles.sounds,
+            hasBody && styles.divided,
+            isCramped && styles.tightSounds,
+          ]}
+        >
           <AnswerSounds
             key={sounds.join()}
             content={content}
@@ -133,5 +143,7 @@ const styles = StyleSheet.create({
   strip: { gap: space.sm },
   large: { width: '100%', height: LARGE_PICTURE },
   sounds: { marginHorizontal: space.lg, paddingVertical: space.md },
+  tightBody: { paddingVertical: space.sm },
+  tightSounds: { paddingVertical: space.xs },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
 });

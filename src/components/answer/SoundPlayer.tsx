@@ -16,9 +16,9 @@ import { Glyph } from '@/components/ui/Glyph';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
-import { clockTime } from '@/domain/answers/waveform';
 import { sizes } from '@/tokens/scales';
 import { SeekBar } from './SeekBar';
+import { TimeReadout } from './TimeReadout';
 import { useSound } from './useSound';
 
 const BUTTONS = {
@@ -120,14 +120,7 @@ export const SoundPlayer = ({
         onPress={nextSpeed}
         style={styles.readout}
       >
-        <AppText
-          kind="small"
-          color="textSoft"
-          maxFontSizeMultiplier={1.4}
-          style={styles.time}
-        >
-          {clockTime(atMs)} / {clockTime(totalMs)}
-        </AppText>
+        <TimeReadout atMs={atMs} totalMs={totalMs} />
         <AppText kind="actionSmall" color="gold" maxFontSizeMultiplier={1.4}>
           {speed}×
         </AppText>
@@ -140,5 +133,4 @@ const styles = StyleSheet.create({
   player: { flex: 1, minHeight: sizes.target },
   problem: { flex: 1 },
   readout: { alignItems: 'flex-end', justifyContent: 'center' },
-  time: { fontVariant: ['tabular-nums'] },
 });

@@ -3,11 +3,11 @@ import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TimeReadout } from '@/components/answer/TimeReadout';
 import { barsAcross, Waveform } from '@/components/answer/Waveform';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Row';
-import { clockTime } from '@/domain/answers/waveform';
 import { MAX_TAKE_MS, type TakeProgress } from '@/services/audio/take';
 
 const PHASES = { recording: 'Recording', paused: 'Paused', ending: 'Saving' };
@@ -50,15 +50,7 @@ export const TakeMeter = ({
         <Waveform bars={bars} lit={phase === 'recording' ? count : 0} />
       </View>
       <View style={styles.readout}>
-        <AppText
-          role="timer"
-          kind="small"
-          color="textSoft"
-          maxFontSizeMultiplier={1.4}
-          style={styles.time}
-        >
-          {clockTime(ms)} / {clockTime(MAX_TAKE_MS)}
-        </AppText>
+        <TimeReadout role="timer" atMs={ms} totalMs={MAX_TAKE_MS} />
         <AppText
           aria-live="polite"
           kind="actionSmall"
@@ -75,5 +67,4 @@ export const TakeMeter = ({
 const styles = StyleSheet.create({
   meter: { flex: 1, overflow: 'hidden' },
   readout: { minWidth: 72, alignItems: 'flex-end' },
-  time: { fontVariant: ['tabular-nums'] },
 });

@@ -18,7 +18,7 @@ import { saveMasks } from '@/services/library/commands/saveMasks';
 import { loadAnswerSheet } from '@/services/library/queries/answers';
 import { selectRecords } from '@/services/library/tables';
 import { addSampleDeck } from '@/testing/sampleDeck';
-import { dumpTables, openTestLibrary } from '@/testing/testLibrary';
+import { dumpTables, openTestLibrary, setPaid } from '@/testing/testLibrary';
 import { openAnswerBook } from './answerBook';
 
 const UNSAVED = 'unsaved-mask';
@@ -132,6 +132,19 @@ it('shows a failed write and stores it at the next try', async () => {
   expect(await book.save()).toBe(true);
   expect(book.state.getState().failure).toBeNull();
   expect((await read()).answers[savedId].text).toBe('kept');
+});
+
+it('keeps an unsaved mask’s answer through the paywall', async () => {
+  const { library, imageId, read, book } = await setUp();
+  await addSampleDeck(library, { questions: 299 });
+  book.edit(UNSAVED, await newTake(library));
+  await book.close();
+  expect(await saveMasks(library, imageId, DRAFT)).toBe('overQuota');
+  await dropAbandonedAnswers(library);
+  await setPaid(library, true);
+  expect(await saveMasks(library, imageId, DRAFT)).toBe('saved');
+  const { audioUri } = (await read()).answers[UNSAVED];
+  expect(library.disk.has(audioUri)).toBe(true);
 });
 
 it('does not bring back a question deleted meanwhile', async () => {
