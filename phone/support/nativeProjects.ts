@@ -5,7 +5,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { inject } from 'vitest';
 
 /** Paths start with `ios/` or `android/`. */
-export const prebuiltPath = (path: string) => join(inject('prebuilt'), path);
+const prebuiltPath = (path: string) => join(inject('prebuilt'), path);
 
 export const readPrebuilt = (path: string) =>
   readFileSync(prebuiltPath(path), 'utf8');

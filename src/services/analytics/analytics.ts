@@ -1,5 +1,5 @@
 /** Names only: nothing of a student's cards can travel with one. */
-export type MeasurementEvent = 'deck_added' | 'study_opened' | 'purchase';
+type MeasurementEvent = 'deck_added' | 'study_opened' | 'purchase';
 
 export type EventSink = (event: MeasurementEvent) => void;
 
