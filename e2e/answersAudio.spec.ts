@@ -94,7 +94,7 @@ test('fifty takes, each played and replaced, leak no player, stream or file', as
       played.add((await until(() => window.players.find(isNew))).src);
     }
   });
-  expect(await audio.loaded()).toHaveLength(1);
+  await expect.poll(audio.loaded).toHaveLength(1);
   expect(await audio.liveStreams()).toBe(0);
   await app.tap('Done');
   await app.tap('End');

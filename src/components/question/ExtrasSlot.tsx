@@ -32,16 +32,19 @@ const heightOf = (
   fontScale: number,
 ): number => {
   const lineWidth = Math.min(width, sizes.column) - 2 * FRAME_PT;
-  const perLine = lineWidth / (LETTER_PT * fontScale);
+  const isBeside = imageUris.length === 1;
+  const perLine =
+    (lineWidth - (isBeside ? IMAGES_PT : 0)) / (LETTER_PT * fontScale);
   const lines = (text?.split('\n') ?? []).reduce(
     (sum, line) => sum + Math.max(1, Math.ceil(line.length / perLine)),
     0,
   );
+  const words = lines * textStyles.body.lineHeight * fontScale;
+  const images = imageUris.length > 0 ? IMAGES_PT : 0;
   return (
     FRAME_PT +
-    lines * textStyles.body.lineHeight * fontScale +
-    (imageUris.length > 0 ? IMAGES_PT : 0) +
-    (Number(audioUri !== null) + moreAudioUris.length) * PLAYER_PT
+    (isBeside ? Math.max(words, images) : words + images) +
+    (audioUri !== null || moreAudioUris.length > 0 ? PLAYER_PT : 0)
   );
 };
 
