@@ -10,7 +10,7 @@ const METER_MS = 60;
 const NO_SIGNAL_DB = -160;
 const NO_SIGNAL_MS = 3000;
 
-export type TakeEnding = 'stopped' | 'full' | 'interrupted';
+type TakeEnding = 'stopped' | 'full' | 'interrupted';
 
 export interface FinishedTake {
   file: TemporaryFile;
