@@ -154,3 +154,48 @@ test('a second free import is given its date, and a way to upgrade', async ({
   await app.pick('Choose file', packageFile(await ankiPackage(basicNotes(1))));
   await expect(app.text('1 card imported')).toBeVisible();
 });
+
+/** Stalls the page's access to media files until the result is called. */
+const stallDisk = async (page) => {
+  await page.evaluate(() => {
+    const { prototype } = FileSystemDirectoryHandle;
+    const { getFileHandle } = prototype;
+    const { promise, resolve } = Promise.withResolvers();
+    window.resumeDisk = resolve;
+    prototype.getFileHandle = async function (...args) {
+      await promise;
+      return getFileHandle.apply(this, args);
+    };
+  });
+  return () => page.evaluate('resumeDisk()');
+};
+
+test('both show progress, and can be cancelled', async ({ app, page }) => {
+  await app.seed((library) => addSampleDeck(library));
+  const deck = await ankiPackage(
+    [{ type: 'basic', fields: ['[sound:a.mp3]', ''] }],
+    { 'a.mp3': 'a' },
+  );
+  const cancelAt = async (name: string, resume: () => Promise<unknown>) => {
+    await expect(page.getByRole('progressbar', { name })).toBeVisible();
+    await app.checkScreen(`apkg-${name.toLowerCase()}-progress`);
+    await app.tap('Cancel');
+    await resume();
+    await expect(page.getByRole('progressbar', { name })).toBeHidden();
+  };
+
+  await app.tap('Import');
+  const resumeImport = await stallDisk(page);
+  await app.pick('Import apkg', packageFile(deck));
+  await cancelAt('Import', resumeImport);
+  await expect(app.text('Choose an Anki deck')).toBeVisible();
+  expect(await app.rows('SELECT id FROM questions')).toHaveLength(3);
+  expect((await app.media()).size).toBe(2);
+
+  await app.tap('Back');
+  await app.openDeck();
+  const resumeExport = await stallDisk(page);
+  await app.tap('Export apkg');
+  await cancelAt('Export', resumeExport);
+  await expect(app.text('Exported')).toBeHidden();
+});

@@ -6,7 +6,12 @@ if (folder) {
   // Playwright would take the folder for a filter, so it goes by environment.
   const { status } = spawnSync(
     process.execPath,
-    [require.resolve('@playwright/test/cli'), 'test', '--config=anki/decks'],
+    [
+      require.resolve('@playwright/test/cli'),
+      'test',
+      '--config',
+      require.resolve('../anki/decks/playwright.config.ts'),
+    ],
     { stdio: 'inherit', env: { ...process.env, DECKS: resolve(folder) } },
   );
   process.exitCode = status ?? 1;

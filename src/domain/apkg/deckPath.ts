@@ -2,7 +2,7 @@ import { decodeHTML } from 'entities';
 import { checkDeckName, MAX_DECK_NAME } from '@/domain/library/deckName';
 
 const STEP = ' › ';
-export const UNNAMED_DECK = 'Imported deck';
+const UNNAMED_DECK = 'Imported deck';
 
 /** A subdeck's whole path, shortened from the left until it fits. */
 export const deckNameFrom = (ankiName: string): string => {

@@ -22,7 +22,7 @@ export interface NoteFiles {
   textOf(name: string): Promise<string | null>;
 }
 
-export interface MaskedPicture {
+interface MaskedPicture {
   name: string;
   header: string;
   labels: string[];
@@ -36,7 +36,7 @@ export type CardContent = { answer: FieldContent } & (
 );
 
 /** A note's card by its `ord`; null if that card has nothing to ask. */
-export type CardsOfNote = (ord: number) => CardContent | null;
+type CardsOfNote = (ord: number) => CardContent | null;
 /** Resolves to null for a kind of note that is not supported. */
 export type NoteMapper = (
   fields: readonly string[],

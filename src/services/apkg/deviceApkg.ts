@@ -9,7 +9,7 @@ import type { ImportWatcher } from './importPackage';
 import type { Watcher } from './pace';
 import { openPicked, packageOutputs } from './packageFiles';
 
-export interface ChosenPackage {
+interface ChosenPackage {
   name: string;
   /** Call once. */
   runImport(watcher: ImportWatcher): Promise<ImportReport>;

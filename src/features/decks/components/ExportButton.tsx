@@ -29,8 +29,7 @@ const announce = ({ cards, packages, missingFiles }: ExportReport): void => {
 /** For a wrapping row: its progress takes a line of its own. */
 export const ExportButton = ({ deck }: { deck: DeckSummary }): ReactElement => {
   const { ankiPackages } = useServices();
-  // Null until the export has taken long enough to report.
-  const [progress, setProgress] = useState<number | null>(null);
+  const [progress, setProgress] = useState(0);
   const attempt = useRef<AbortController>(null);
   const { run, isBusy } = useAction(async () => {
     attempt.current = new AbortController();
@@ -40,7 +39,7 @@ export const ExportButton = ({ deck }: { deck: DeckSummary }): ReactElement => {
     } catch (error) {
       if (!(error instanceof Cancelled)) throw error;
     } finally {
-      setProgress(null);
+      setProgress(0);
     }
   });
   return (
@@ -54,7 +53,7 @@ export const ExportButton = ({ deck }: { deck: DeckSummary }): ReactElement => {
         style={styles.button}
         onPress={run}
       />
-      {progress === null ? null : (
+      {isBusy ? (
         <Row style={styles.line}>
           <View style={styles.button}>
             <Meter label="Export progress" progress={progress} />
@@ -66,7 +65,7 @@ export const ExportButton = ({ deck }: { deck: DeckSummary }): ReactElement => {
             onPress={() => attempt.current?.abort()}
           />
         </Row>
-      )}
+      ) : null}
     </>
   );
 };
