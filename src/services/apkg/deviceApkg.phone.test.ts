@@ -1,0 +1,69 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
+import { deckContents } from '@/testing/deckContents';
+import { addSampleDeck } from '@/testing/sampleDeck';
+import { openTestLibrary } from '@/testing/testLibrary';
+import { openAnkiPackages } from './deviceApkg';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('@/services/images/storePicture', () => ({}));
+jest.mock('@/services/database/deviceDatabase', () => ({
+  openDeviceScratch: require('@/testing/nodeDatabase').openNodeDatabase,
+}));
+
+const mockCache = new Map<string, Uint8Array[]>();
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: { uri: 'file:///cache' } },
+  Directory: class {
+    constructor(parent, name) {
+      this.uri = `${parent.uri}/${name}`;
+    }
+    create() {}
+  },
+  File: class {
+    constructor(place, name) {
+      this.uri = name ? `${place.uri}/${name}` : place;
+    }
+    get exists() {
+      return mockCache.has(this.uri);
+    }
+    create() {
+      mockCache.set(this.uri, []);
+    }
+    delete() {
+      mockCache.delete(this.uri);
+    }
+    open() {
+      return {
+        writeBytes: (bytes) => mockCache.get(this.uri).push(bytes),
+        close: () => {},
+      };
+    }
+    async bytes() {
+      return Uint8Array.from(
+        mockCache.get(this.uri).flatMap((piece) => [...piece]),
+      );
+    }
+  },
+}));
+
+it('shares a package that another phone can pick and import', async () => {
+  const [mine, theirs] = [await openTestLibrary(), await openTestLibrary()];
+  const { deckId } = await addSampleDeck(mine);
+  await openAnkiPackages(mine).exportDeck(deckId, {});
+  const uri = 'file:///cache/exports/Water cycle.apkg';
+  expect(shareAsync).toHaveBeenCalledWith(
+    uri,
+    expect.objectContaining({ mimeType: 'application/apkg' }),
+  );
+
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'a.apkg' }] });
+  const chosen = await openAnkiPackages(theirs).choose();
+  const { deckIds } = await chosen.runImport({});
+  expect(await deckContents(theirs, deckIds[0])).toEqual(
+    await deckContents(mine, deckId),
+  );
+  expect(mockCache.size).toBe(0);
+}, 60_000);
