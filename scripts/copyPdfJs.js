@@ -8,7 +8,6 @@ const to = join(__dirname, '../public/pdfjs');
 fs.rmSync(to, { recursive: true, force: true });
 fs.mkdirSync(to, { recursive: true });
 
-// Not every static server knows that .mjs is JavaScript.
 const copies = {
   'pdf.js': 'legacy/build/pdf.min.mjs',
   'worker.js': 'legacy/build/pdf.worker.min.mjs',

@@ -13,13 +13,14 @@ import {
 import { blobAt, discardFile } from '@/services/images/scratchFiles.web';
 import { oneAtATime } from '@/utils/oneAtATime';
 import type { PdfDocument } from './pdfDocument';
-import { readPdf } from './pdfJs.web';
+import { countWarnings, readPdf } from './pdfJs.web';
 
 const drawPage = async (
   pdf: PDFDocumentProxy,
   number: number,
   longEdge: number,
 ): Promise<Bitmap> => {
+  const earlierWarnings = countWarnings();
   const page = await pdf.getPage(number);
   const { width, height } = page.getViewport({ scale: 1 });
   const scale = Math.min(PDF_SCALE, longEdge / Math.max(width, height));
@@ -30,6 +31,12 @@ const drawPage = async (
   return withWhiteCanvas(size, async ({ canvas }) => {
     await page.render({ canvas, viewport: page.getViewport({ scale }) })
       .promise;
+    if (
+      countWarnings() > earlierWarnings &&
+      (await page.getOperatorList()).fnArray.length === 0
+    ) {
+      throw new Error('Nothing on the page could be read');
+    }
     return wrapImageBitmap(await createImageBitmap(canvas));
   }).finally(() => page.cleanup());
 };

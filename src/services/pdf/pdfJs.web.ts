@@ -5,6 +5,14 @@ import { Problem } from '@/utils/problems';
 const FOLDER = '/pdfjs';
 const CHUNK_BYTES = 2 ** 20;
 
+// pdf.js draws an unreadable page as a blank one, and only its worker warns.
+const WARNING = 'warning';
+const REPORT_WARNINGS = `console.warn = () => postMessage('${WARNING}');`;
+let warnings = 0;
+
+/** How often the worker has met something wrong, in any file. */
+export const countWarnings = (): number => warnings;
+
 /** Keeps a success, and tries again after a failure. */
 const untilDone = <Result>(
   job: () => Promise<Result>,
@@ -37,8 +45,16 @@ export const downloadPdfJs = untilDone(() =>
 
 export const startPdfJs = untilDone(async () => {
   const [code, workerCode, index, data] = await downloadPdfJs();
-  const port = new Worker(URL.createObjectURL(workerCode), { type: 'module' });
-  const codeUrl = URL.createObjectURL(code);
+  const script = new Blob([REPORT_WARNINGS, workerCode], {
+    type: 'text/javascript',
+  });
+  const port = new Worker(URL.createObjectURL(script), { type: 'module' });
+  port.addEventListener('message', ({ data }) => {
+    if (data === WARNING) warnings += 1;
+  });
+  const codeUrl = URL.createObjectURL(
+    new Blob([code], { type: 'text/javascript' }),
+  );
   const pdfJs: typeof PdfJs = await import(/* @metro-ignore */ codeUrl);
   const places: Record<string, [number, number]> = JSON.parse(
     await index.text(),
@@ -51,7 +67,10 @@ export const startPdfJs = untilDone(async () => {
       return new Uint8Array(await data.slice(...place).arrayBuffer());
     }
   }
-  const worker = pdfJs.PDFWorker.create({ port, verbosity: 0 });
+  const worker = pdfJs.PDFWorker.create({
+    port,
+    verbosity: pdfJs.VerbosityLevel.WARNINGS,
+  });
   return { pdfJs, options: { worker, BinaryDataFactory } };
 });
 
@@ -75,7 +94,7 @@ export const readPdf = async (file: Blob): Promise<PdfJs.PDFDocumentProxy> => {
     useWorkerFetch: false,
     useSystemFonts: false,
     isEvalSupported: false,
-    verbosity: 0,
+    verbosity: pdfJs.VerbosityLevel.ERRORS,
   });
   return loading.promise.catch(async (error) => {
     await loading.destroy();
