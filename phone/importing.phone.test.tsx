@@ -1,0 +1,230 @@
+import { PdfPageImage } from '@dariyd/react-native-pdf-page-image';
+import { act, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { addEventListener } from 'expo-linking';
+import { Linking } from 'react-native';
+import { frontRoute } from '@/navigation/frontRoute';
+import { rootNavigation } from '@/navigation/rootNavigation';
+import { storePicture } from '@/services/images/storePicture';
+import { openDeviceShares } from '@/services/share/deviceShares';
+import { usePreferences } from '@/state/preferences';
+import { addSampleDeck } from '@/testing/sampleDeck';
+import { loadAsync, pixels, writeFile } from './support/fakeImages';
+import { nativeSharing } from './support/fakeSharing';
+import { bootApp, checkScreen, eventually, see, tap } from './support/wholeApp';
+
+jest.mock(
+  'expo-image-manipulator',
+  () => require('./support/fakeImages').manipulator,
+);
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+jest.mock('@/services/labels/loadGreyImage', () => ({
+  loadGreyImage: () => new Promise(() => undefined),
+}));
+
+const boot = () =>
+  bootApp(async (library) => {
+    Image.loadAsync = loadAsync;
+    usePreferences.setState({ trackingConsent: 'denied' });
+    library.files.copyIn = async (path, url) =>
+      library.files.write(path, await new File(url).bytes());
+    await library.write(async (tx) =>
+      tx.remove(
+        'decks',
+        (await tx.all('SELECT id FROM decks')).map(({ id }) => id),
+      ),
+    );
+  });
+
+const imagesIn = (library) =>
+  library.read((sql) =>
+    sql.all(`SELECT source, pdfPage, width, height, substr(localUri, -3) AS format
+      FROM images WHERE source != 'photo' OR awaitingMasks ORDER BY position`),
+  );
+
+const expectRoute = (name) => eventually(() => expect(frontRoute()).toBe(name));
+
+const expectNothingLeft = async () => {
+  const shares = new Directory(Paths.document, 'shares');
+  await eventually(() => {
+    expect(
+      Paths.cache
+        .list()
+        .filter((entry) => entry instanceof File)
+        .map(({ name }) => name),
+    ).toEqual([]);
+    expect(shares.exists ? shares.list() : []).toHaveLength(0);
+  });
+  expect(pixels.held.size).toBe(0);
+};
+
+const send = (...urls) =>
+  nativeSharing.payloads.push(
+    ...urls.map((url, index) => ({
+      value: url,
+      shareType: 'image',
+      contentUri: url,
+      originalName: `Schädel ${index + 1}%.jpg`,
+    })),
+  );
+
+const openImport = (source) =>
+  act(async () => rootNavigation.navigate('Import', { source }));
+
+const openByLink = () =>
+  act(async () =>
+    addEventListener.mock.lastCall[1]({ url: 'coverslip://expo-sharing' }),
+  );
+
+test('a share that starts the app is imported in order, and a lost file is named', async () => {
+  send(
+    writeFile('heic', '8064x6048'),
+    `${Paths.cache.uri}never-copied`,
+    writeFile('clearPng', '400x300'),
+  );
+  const { library } = await boot();
+  await see('3 images');
+  expect(nativeSharing.payloads).toEqual([]);
+  await checkScreen();
+  await tap('Continue');
+  await see('“Schädel 2%.jpg” could not be read.');
+  await tap('Continue');
+  await expectRoute('MaskEditor');
+  expect(await imagesIn(library)).toMatchObject([
+    { source: 'share', width: 3000, height: 2250, format: 'jpg' },
+    { source: 'share', width: 400, height: 300, format: 'png' },
+  ]);
+  await expectNothingLeft();
+});
+
+test('a share waits for a cram, and would outlast the app being closed', async () => {
+  const { library } = await boot();
+  const { deckId } = await addSampleDeck(library, { questions: 2 });
+  await act(async () => rootNavigation.navigate('DeckDetail', { deckId }));
+  await tap('Cram All');
+  await tap('Start');
+  await tap('Reveal');
+  send(writeFile('jpeg', '400x300'), writeFile('jpeg', '500x300'));
+  await openByLink();
+  await see(/^The shared images will open/);
+  expect(frontRoute()).toBe('Cram');
+
+  const nextRun = openDeviceShares();
+  await new Promise((resolve, reject) => nextRun.watch(resolve, reject));
+  expect(nextRun.take().files.map(({ name }) => name)).toEqual([
+    'Schädel 1%.jpg',
+    'Schädel 2%.jpg',
+  ]);
+
+  await tap('Knew it');
+  await tap('Reveal');
+  await tap('Knew it');
+  await tap('Done');
+  await see('2 images');
+  await act(async () => rootNavigation.goBack());
+  await expectNothingLeft();
+});
+
+test('a shared link is refused without being fetched', async () => {
+  await boot();
+  nativeSharing.getResolvedSharedPayloadsAsync.mockClear();
+  nativeSharing.payloads.push({
+    value: 'https://example.test',
+    shareType: 'url',
+  });
+  await openByLink();
+  await see(/^Only images can be shared/);
+  expect(nativeSharing.getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
+});
+
+test('a locked PDF says so; ticked pages are rendered, and a bad one is named', async () => {
+  getDocumentAsync.mockImplementation(async () => ({
+    assets: [{ uri: writeFile('pdf', ''), name: 'Cours 100%.pdf' }],
+  }));
+  const output = [];
+  PdfPageImage.open
+    .mockRejectedValueOnce(new Error('password required or incorrect password'))
+    .mockResolvedValue({ pageCount: 10 });
+  PdfPageImage.generate.mockImplementation(async (_, index) => {
+    if (index === 3) throw new Error('Could not load page 3');
+    output.push(writeFile('png', `${1200 + index}x1584`));
+    return { uri: output.at(-1) };
+  });
+  PdfPageImage.close.mockImplementation(async () => {
+    for (const url of output.splice(0)) new File(url).delete();
+  });
+  const { library } = await boot();
+  await openImport('pdf');
+  await see('This PDF is locked');
+  await tap('Choose again');
+  for (const page of [7, 2, 4]) await tap(`Page ${page}$`, 'checkbox');
+  expect(
+    screen.UNSAFE_getAllByType('Pdf').map(({ props }) => props.page),
+  ).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
+  await checkScreen();
+  await tap('Continue');
+  await see('Page 4 is damaged.');
+  await tap('Continue');
+  await expectRoute('MaskEditor');
+  expect(PdfPageImage.generate).toHaveBeenLastCalledWith(
+    expect.stringMatching(/\/[\w-]+\.pdf$/),
+    6,
+    2,
+    {
+      format: 'png',
+      maxDimension: 3000,
+    },
+  );
+  expect(await imagesIn(library)).toMatchObject([
+    { source: 'pdf', pdfPage: 2, width: 1201 },
+    { source: 'pdf', pdfPage: 7, width: 1206 },
+  ]);
+  await expectNothingLeft();
+});
+
+test('a denial leads to system settings, and then the photos import', async () => {
+  const denial = Object.assign(new Error('User rejected permissions'), {
+    code: 'ERR_USER_REJECTED_PERMISSIONS',
+  });
+  launchImageLibraryAsync
+    .mockRejectedValueOnce(denial)
+    .mockResolvedValue({ assets: [{ uri: writeFile('jpeg', '3024x4032') }] });
+  Linking.openSettings.mockResolvedValue();
+  const { library } = await boot();
+  await openImport('photo');
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  await tap('Try again');
+  await tap('Continue');
+  await expectRoute('MaskEditor');
+  expect(await imagesIn(library)).toMatchObject([
+    { source: 'photo', width: 2250, height: 3000 },
+  ]);
+  await expectNothingLeft();
+});
+
+test('over 15 MB a PNG becomes a JPEG, or shrinks if JPEG would blacken it', async () => {
+  const { library } = await boot();
+  jest.replaceProperty(pixels, 'pngBytesEach', 2);
+  const store = (kind) =>
+    storePicture(library, { url: writeFile(kind, '3000x3000'), name: kind });
+  expect(await store('png')).toMatchObject({
+    width: 3000,
+    localUri: expect.stringMatching(/jpg$/),
+  });
+  expect(await store('clearPng')).toMatchObject({
+    width: 2400,
+    localUri: expect.stringMatching(/png$/),
+  });
+});
