@@ -1,6 +1,6 @@
 export type ImageFormat = 'jpg' | 'png';
 
-export interface ImageKind {
+interface ImageKind {
   type: 'image';
   /** What it is stored as: photos stay lossy, and drawings stay exact. */
   format: ImageFormat;

@@ -3,7 +3,7 @@ import type { PixelPlan } from '@/domain/import/pixelPlan';
 import type { Size } from '@/domain/masks/rect';
 
 /** A temporary file without metadata, which the caller discards. */
-export interface Encoded {
+interface Encoded {
   url: string;
   bytes: number;
 }
