@@ -16,7 +16,7 @@ export const findChrome = (): string | undefined =>
     .concat(USUAL_PLACES)
     .find((path) => existsSync(path));
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 
 export const launchWith = (...args: string[]) => ({
   executablePath: findChrome(),

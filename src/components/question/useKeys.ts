@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { listenForKeys } from './listenForKeys';
 
 /** By the key's web name in lower case, such as "1" or "arrowleft". */
@@ -9,5 +9,5 @@ export const useKeys = (actions: KeyActions): void => {
     actions[key]?.();
     return actions[key] !== undefined;
   });
-  useEffect(() => listenForKeys(take), []);
+  useLayoutEffect(() => listenForKeys(take), []);
 };

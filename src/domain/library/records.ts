@@ -2,7 +2,7 @@ import type { Rect } from '@/domain/masks/rect';
 import type { Day } from '@/domain/schedule/day';
 
 export type Intensity = 'light' | 'normal' | 'intense';
-export type ImageSource = 'photo' | 'pdf' | 'share' | 'apkg';
+type ImageSource = 'photo' | 'pdf' | 'share' | 'apkg';
 export type QuestionState = 'new' | 'learning' | 'review' | 'relearning';
 export type Grade = 'again' | 'hard' | 'good' | 'easy';
 /** Degrees clockwise. */

@@ -15,7 +15,7 @@ export interface DeckCounts {
   startedToday: number;
 }
 
-export const newLeftToday = (counts: DeckCounts): number =>
+const newLeftToday = (counts: DeckCounts): number =>
   Math.min(counts.fresh, Math.max(0, NEW_PER_DAY - counts.startedToday));
 
 export const dueToday = (counts: DeckCounts): number =>
