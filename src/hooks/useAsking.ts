@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { type Asking, PAINT_FIRST_MS } from '@/components/question/asking';
 import type { AskedCard } from '@/domain/study/askedCard';
 import { loadAskedCards } from '@/services/library/queries/studyCards';
@@ -20,7 +20,7 @@ const useLoadedCards = (ids: string[]): Loaded & { retry: () => void } => {
   const [tries, setTries] = useState(0);
   const request = JSON.stringify({ ids, tries });
   const hasFirst = useEffectEvent(() => (ids[0] ?? '') in loaded.cards);
-  useEffect(() => {
+  useLayoutEffect(() => {
     let isWanted = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const load = async (): Promise<void> => {

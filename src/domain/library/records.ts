@@ -117,12 +117,6 @@ export interface ReviewLog extends Stamps {
   newInterval: number;
 }
 
-export interface Entitlement {
-  isPro: boolean;
-  orderId: string | null;
-  verifiedAt: number | null;
-}
-
 /** The records that sync, by table. */
 export interface Records {
   decks: Deck;

@@ -10,6 +10,7 @@ import type {
   ScratchConnection,
   SqlValue,
 } from './connection';
+import { keptStatements } from './keptStatements';
 
 // Only the async API: on web the sync one truncates results.
 const connect = (database: SQLiteDatabase): ScratchConnection => ({
@@ -24,7 +25,13 @@ const connect = (database: SQLiteDatabase): ScratchConnection => ({
 
 export const openDeviceDatabase = async (): Promise<Connection> => {
   await claimDatabase();
-  return connect(await openDatabaseAsync('library.db'));
+  const database = await openDatabaseAsync('library.db');
+  const all = keptStatements(database);
+  return {
+    ...connect(database),
+    all,
+    run: async (...query) => void (await all(...query)),
+  };
 };
 
 export const openDeviceScratch: OpenScratch = async (bytes) =>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { Deck, Grade } from '@/domain/library/records';
 import {
   afterGrade,
@@ -57,8 +57,9 @@ export const useSitting = (deckId: string): SittingControl => {
     );
   }, [readQueue]);
 
+  // Before the paint, so that the database works while the screen is drawn.
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new day has a new queue
-  useEffect(() => {
+  useLayoutEffect(() => {
     reload();
     return library.subscribe((kinds) => {
       if (!kinds.has('questions') && !kinds.has('decks')) return;
