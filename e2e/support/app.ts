@@ -1,4 +1,5 @@
-import { expect, type Page } from '@playwright/test';
+import { setTimeout as pause } from 'node:timers/promises';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { MEDIA_FOLDER, mediaFileName } from '@/services/media/mediaFiles';
 import { openNodeDatabase } from '@/testing/nodeDatabase';
 import { openTestLibrary, type TestLibrary } from '@/testing/testLibrary';
@@ -11,10 +12,12 @@ import {
   writePool,
 } from './browserStorage';
 import { checkScreen } from './screenChecks';
-import { createTouch } from './touch';
+import { createTouch, pointIn } from './touch';
 
 /** Same origin as the app, with the app not running. */
 export const BLANK_PATH = '/blank';
+
+const FINGER_DOWN_MS = 50;
 
 let emptyPool: Folder | undefined;
 
@@ -51,15 +54,26 @@ export const driveApp = async (page: Page) => {
   const button = (name: string | RegExp) =>
     page.getByRole('button', { name: startingWith(name) });
 
+  const touch = await createTouch(page);
+
   return {
     page,
-    touch: await createTouch(page),
+    touch,
     open,
     kill,
     install,
     /** The button whose name starts with these words. */
     button,
     tap: (name: string | RegExp) => button(name).tap(),
+    /** For timing: as with a real finger, the lift comes after the press. */
+    press: async (target: string | RegExp | Locator) => {
+      const isName = typeof target === 'string' || target instanceof RegExp;
+      const locator = isName ? button(target) : target;
+      await locator.tap({ trial: true });
+      await touch.down(await pointIn(locator, 0.5, 0.5));
+      await pause(FINGER_DOWN_MS);
+      await touch.up();
+    },
     /** Text on the screen in front; covered screens stay in the page. */
     text: (words: string | RegExp) =>
       page.getByText(words).filter({ visible: true }),

@@ -12,30 +12,20 @@ import { useLibraryQuery } from './useLibraryQuery';
 // data, and no handle through which anything could be written.
 
 // Long enough to pass from Cram Setup to Cram, or to scroll back to an item.
-const KEEP_MS = 30_000;
 
 export const useCramPool = (deckId: string): UseQueryResult<CramPool> =>
-  useLibraryQuery(
-    ['cramPool', deckId],
-    (sql) => loadCramPool(sql, deckId),
-    KEEP_MS,
-  );
+  useLibraryQuery(['cramPool', deckId], (sql) => loadCramPool(sql, deckId));
 
 /** Null until wanted: it reads the deck's whole history, and Start would wait. */
 export const useForgotten = (
   deckId: string,
   isWanted: boolean,
 ): UseQueryResult<string[] | null> =>
-  useLibraryQuery(
-    ['forgotten', deckId, isWanted],
-    async (sql) => (isWanted ? listForgotten(sql, deckId) : null),
-    0,
+  useLibraryQuery(['forgotten', deckId, isWanted], async (sql) =>
+    isWanted ? listForgotten(sql, deckId) : null,
   );
 
 /** For one item of a long list; undefined until read, and once deleted. */
 export const useListedCard = (id: string): AskedCard | undefined =>
-  useLibraryQuery(
-    ['listedCard', id],
-    (sql) => loadAskedCards(sql, [id]),
-    KEEP_MS,
-  ).data?.[id];
+  useLibraryQuery(['listedCard', id], (sql) => loadAskedCards(sql, [id]))
+    .data?.[id];

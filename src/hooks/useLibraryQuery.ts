@@ -1,6 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import {
+  hashKey,
+  type UseQueryResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useContext, useEffect } from 'react';
 import type { LibraryReader, Reader } from '@/services/library/queries/reader';
 import { useServices } from '@/state/services';
 
@@ -8,37 +13,41 @@ export const LIBRARY_QUERY = 'library';
 
 export const useLibraryReader = (): LibraryReader => useServices().library;
 
-// Unlike `useIsFocused`, this also works above the navigator.
-const useIsOnScreen = (): boolean => {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stopFocus = navigation?.addListener('focus', onChange);
-      const stopBlur = navigation?.addListener('blur', onChange);
-      return () => {
-        stopFocus?.();
-        stopBlur?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-};
-
 /**
  * Reads the library, and again after every write and at midnight. A screen
- * that another one covers waits until it is back.
+ * that another one covers waits until it is back, without rendering again.
  */
 export const useLibraryQuery = <Result>(
   key: readonly unknown[],
   query: (sql: Reader, now: number) => Promise<Result>,
-  keepUnusedMs = Number.POSITIVE_INFINITY,
 ): UseQueryResult<Result> => {
   const library = useLibraryReader();
+  const queryClient = useQueryClient();
+  // Undefined above the navigator, which nothing covers.
+  const navigation = useContext(NavigationContext);
+  const queryKey = [LIBRARY_QUERY, ...key];
+  const hash = hashKey(queryKey);
+
+  useEffect(
+    () =>
+      navigation?.addListener('focus', () =>
+        queryClient.refetchQueries(
+          {
+            predicate: ({ queryHash, state }) =>
+              queryHash === hash &&
+              (state.isInvalidated || state.data === undefined),
+          },
+          { cancelRefetch: false },
+        ),
+      ),
+    [navigation, queryClient, hash],
+  );
+
   return useQuery({
-    queryKey: [LIBRARY_QUERY, ...key],
+    queryKey,
     queryFn: () => library.read((sql) => query(sql, library.now())),
-    gcTime: keepUnusedMs,
-    subscribed: useIsOnScreen(),
+    enabled: () => navigation?.isFocused() ?? true,
+    // What no screen shows is let go, so a long list costs no memory.
+    gcTime: 0,
   });
 };

@@ -36,7 +36,6 @@ export const ClipPicker = ({
   const { data, error, refetch } = useLibraryQuery(
     ['clipSources', deckId],
     (sql) => listClipSources(sql, deckId),
-    0,
   );
   const [chosen, setChosen] = useState(firstImage);
   const [box, setBox] = useState<Rect | null>(null);

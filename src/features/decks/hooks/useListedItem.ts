@@ -2,8 +2,6 @@ import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import type { Reader } from '@/services/library/queries/reader';
 
 const PAGE_SIZE = 24;
-// Pages that have scrolled away are let go, so a long deck costs no memory.
-const KEEP_PAGE_MS = 2000;
 
 /** One row of a long list; the rows of a page share one read. */
 export const useListedItem = <Item>(
@@ -18,10 +16,8 @@ export const useListedItem = <Item>(
   index: number,
 ): Item | undefined => {
   const page = Math.floor(index / PAGE_SIZE);
-  const { data } = useLibraryQuery(
-    [name, deckId, page],
-    (sql) => list(sql, deckId, page * PAGE_SIZE, PAGE_SIZE),
-    KEEP_PAGE_MS,
+  const { data } = useLibraryQuery([name, deckId, page], (sql) =>
+    list(sql, deckId, page * PAGE_SIZE, PAGE_SIZE),
   );
   return data?.[index % PAGE_SIZE];
 };

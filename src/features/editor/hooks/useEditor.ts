@@ -23,10 +23,8 @@ export const useEditor = (
   const imageId = session.store.getState().image.id;
   const drawing = useMemo(() => startDrawing(session), [session]);
   const view = useView(control);
-  const stakes = useLibraryQuery(
-    ['maskStakes', imageId],
-    (sql) => loadMaskStakes(sql, imageId),
-    0,
+  const stakes = useLibraryQuery(['maskStakes', imageId], (sql) =>
+    loadMaskStakes(sql, imageId),
   );
 
   useEffect(

@@ -22,7 +22,6 @@ export const useDeckChoice = (givenId: string | undefined): DeckChoice => {
   const { data: decks = [], isPending } = useLibraryQuery(
     ['deckNames'],
     listDeckNames,
-    0,
   );
   const [chosenId, choose] = useState(givenId ?? null);
   const [typed, setNewName] = useState<string>();
