@@ -1,3 +1,4 @@
+import { readReleasedLibrary } from '@/testing/releasedLibrary';
 import { addSampleDeck } from '@/testing/sampleDeck';
 import { openTestLibrary } from '@/testing/testLibrary';
 import { expect, test } from './support/test';
@@ -63,4 +64,23 @@ test.describe('on a full disk', () => {
       { name: 'Water cycle' },
     ]);
   });
+});
+
+test('a library stored by the first release opens and studies', async ({
+  app,
+  page,
+}) => {
+  const { database, disk } = readReleasedLibrary('format-1');
+  await app.install(database, disk);
+  await app.open();
+  await expect(page.getByTestId('deck-row')).toHaveText([
+    /Géographie 🌍4 questions/,
+    /Earth › Water6 questions/,
+  ]);
+  await app.openDeck('Géographie');
+  await expect(app.text('4 questions · Unsaved changes')).toBeVisible();
+  await app.tap('Study');
+  await app.tap('Reveal');
+  await app.tap('Good');
+  await expect(app.text(/^1 of \d done/)).toBeVisible();
 });
