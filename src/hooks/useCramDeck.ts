@@ -11,8 +11,6 @@ import { useLibraryQuery } from './useLibraryQuery';
 // With `useAsking`, this is all that Cram is given of the library: plain
 // data, and no handle through which anything could be written.
 
-// Long enough to pass from Cram Setup to Cram, or to scroll back to an item.
-
 export const useCramPool = (deckId: string): UseQueryResult<CramPool> =>
   useLibraryQuery(['cramPool', deckId], (sql) => loadCramPool(sql, deckId));
 
