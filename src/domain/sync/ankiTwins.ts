@@ -1,8 +1,8 @@
 import type { Synced } from './recordShapes';
 
-type Card = Synced<'questions'>;
+type Twin = Synced<'questions'>;
 
-const rank = (card: Card): string => `${card.deckId} ${card.id}`;
+const rank = (card: Twin): string => `${card.deckId} ${card.id}`;
 
 /**
  * Two devices that import one package make two questions of each Anki card.
@@ -11,9 +11,9 @@ const rank = (card: Card): string => `${card.deckId} ${card.id}`;
  * they are stamped only just later, so that a real edit elsewhere still wins.
  */
 export const disownTwins = (
-  cards: readonly Card[],
+  cards: readonly Twin[],
   deviceId: string,
-): Card[] => {
+): Twin[] => {
   const taken = new Set<string>();
   return cards
     .filter((card) => card.ankiGuid !== null && card.ankiOrd !== null)

@@ -60,7 +60,7 @@ CREATE TABLE questions (${STAMPS},
   ankiOrd INTEGER
 );
 CREATE INDEX questionsByDue
-  ON questions (deckId, suspended, state, due, uncappedDue);
+  ON questions (deckId, suspended, state, due, uncappedDue, id);
 CREATE INDEX basicCards ON questions (deckId, createdAt, id)
   WHERE maskId IS NULL;
 CREATE INDEX questionsByAge ON questions (createdAt);

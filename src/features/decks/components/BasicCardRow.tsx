@@ -17,7 +17,7 @@ interface Props {
 
 export const BasicCardRow = memo(({ deckId, index }: Props): ReactElement => {
   const navigation = useNavigation();
-  const confirmDelete = useConfirmedDelete();
+  const { confirmDelete } = useConfirmedDelete();
   const card = useListedItem('basicCards', listBasicCards, deckId, index);
   if (!card) return <ListRow />;
   const { id, front } = card;

@@ -21,13 +21,14 @@ interface Props {
 export const DeckTopBar = ({ deck, today }: Props): ReactElement => {
   const navigation = useNavigation();
   const { library } = useServices();
-  const confirmDelete = useConfirmedDelete();
+  const { confirmDelete, isDeleting } = useConfirmedDelete();
   const [isRenaming, setIsRenaming] = useState(false);
   const questions = countOf(deck.counts.total, 'question');
+  const exam = describeExam(daysLeft(deck.examDate, today));
   return (
     <TopBar
       title={deck.name}
-      subtitle={`${questions} · ${describeExam(daysLeft(deck.examDate, today))}`}
+      subtitle={isDeleting ? 'Deleting…' : `${questions} · ${exam}`}
       onBack={navigation.goBack}
     >
       <RoundButton

@@ -28,7 +28,7 @@ interface Props {
 
 export const ImageRow = memo(({ deckId, index }: Props): ReactElement => {
   const navigation = useNavigation();
-  const confirmDelete = useConfirmedDelete();
+  const { confirmDelete } = useConfirmedDelete();
   const image = useListedItem('images', listImages, deckId, index);
   if (!image) return <ListRow />;
   const { id, questions } = image;

@@ -11,16 +11,25 @@ interface Deletion {
   loses: string;
 }
 
-export const useConfirmedDelete = (): ((deletion: Deletion) => void) => {
+interface ConfirmedDelete {
+  confirmDelete: (deletion: Deletion) => void;
+  /** A deck with a long history takes seconds. */
+  isDeleting: boolean;
+}
+
+export const useConfirmedDelete = (): ConfirmedDelete => {
   const { library } = useServices();
-  return useAction(async ({ kind, id, title, loses }: Deletion) => {
+  const remove = useAction(({ kind, id }: Deletion) =>
+    deleteRecord(library, kind, id),
+  );
+  const ask = useAction(async (deletion: Deletion) => {
     const isConfirmed = await askToConfirm({
-      title,
-      message: `This removes ${loses}. It can't be undone.`,
+      title: deletion.title,
+      message: `This removes ${deletion.loses}. It can't be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-
-    if (isConfirmed) await deleteRecord(library, kind, id);
-  }).run;
+    if (isConfirmed) await remove.run(deletion);
+  });
+  return { confirmDelete: ask.run, isDeleting: remove.isBusy };
 };
