@@ -69,7 +69,7 @@ export const driveApp = async (page: Page) => {
     press: async (target: string | RegExp | Locator) => {
       const isName = typeof target === 'string' || target instanceof RegExp;
       const locator = isName ? button(target) : target;
-      await locator.tap({ trial: true });
+      await expect(locator).toBeEnabled();
       await touch.down(await pointIn(locator, 0.5, 0.5));
       await pause(FINGER_DOWN_MS);
       await touch.up();
