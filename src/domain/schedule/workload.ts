@@ -15,7 +15,9 @@ export interface DeckCounts {
   startedToday: number;
 }
 
-const newLeftToday = (counts: DeckCounts): number =>
+export const newLeftToday = (
+  counts: Pick<DeckCounts, 'fresh' | 'startedToday'>,
+): number =>
   Math.min(counts.fresh, Math.max(0, NEW_PER_DAY - counts.startedToday));
 
 export const dueToday = (counts: DeckCounts): number =>

@@ -1,5 +1,5 @@
 import type { Deck } from '@/domain/library/records';
-import { NEW_PER_DAY } from '@/domain/schedule/workload';
+import { NEW_PER_DAY, newLeftToday } from '@/domain/schedule/workload';
 import type { DayQueue } from '@/domain/study/sitting';
 import { decodeRecords } from '../tables';
 import type { Reader } from './reader';
@@ -38,10 +38,11 @@ export const loadStudyDay = async (
   const [row] = decodeRecords<'decks', Lists>('decks', rows);
   if (!row) return { deck: null, line: [], steps: [] };
   const { reviews, fresh, steps, startedToday, ...deck } = row;
-  const newLeft = Math.max(0, NEW_PER_DAY - startedToday);
+  const newIds: string[] = JSON.parse(fresh);
+  const newLeft = newLeftToday({ fresh: newIds.length, startedToday });
   return {
     deck,
-    line: JSON.parse(reviews).concat(JSON.parse(fresh).slice(0, newLeft)),
+    line: JSON.parse(reviews).concat(newIds.slice(0, newLeft)),
     steps: JSON.parse(steps),
   };
 };
